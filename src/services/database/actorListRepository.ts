@@ -1,0 +1,8 @@
+import { DEFAULT_ACTOR_LISTS } from '../../triage/defaultActorLists';
+import type { ActorLists } from '../../types/actor';
+import type { SqlExecutor } from '../../types/services/database';
+import { readSingleRow } from './jsonRows';
+
+export async function readActorLists(executor: SqlExecutor): Promise<ActorLists> {
+  return (await readSingleRow<ActorLists>(executor, 'actor_lists')) ?? DEFAULT_ACTOR_LISTS;
+}

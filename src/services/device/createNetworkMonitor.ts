@@ -1,0 +1,24 @@
+import NetInfo from '@react-native-community/netinfo';
+import type { NetworkMonitor } from '../../types/services/platform';
+
+export function createNetworkMonitor(): NetworkMonitor {
+  // The default reachability probe requests a third-party URL.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  const listeners = new Set<(isOnline: boolean) => void>();
+  let isOnline = true;
+  NetInfo.addEventListener(({ isConnected }) => {
+    if (isConnected !== null && isConnected !== isOnline) {
+      isOnline = isConnected;
+      listeners.forEach(listener => listener(isConnected));
+    }
+  });
+
+  return {
+    isOnline: () => isOnline,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import type { Unsubscribe } from '../types/services/platform';
+import type { SyncContext } from './SyncContext';
+
+/** One pending timeout at most, which ends with the session. */
+export class SessionTimer {
+  private cancelTimeout: Unsubscribe | undefined;
+
+  constructor(private readonly context: Pick<SyncContext, 'clock' | 'signal'>) {
+    context.signal.addEventListener('abort', () => this.cancel());
+  }
+
+  /** Replaces the pending timeout. */
+  start(callback: () => void, delayMs: number): void {
+    this.cancel();
+    if (!this.context.signal.aborted) {
+      this.cancelTimeout = this.context.clock.startTimer(callback, delayMs);
+    }
+  }
+
+  cancel(): void {
+    this.cancelTimeout?.();
+  }
+}

@@ -1,0 +1,113 @@
+import { Mutex } from 'async-mutex';
+import { readSyncState } from '../services/database/syncStateRepository';
+import type { SyncState } from '../types/sync';
+import { describeFailure } from './describeFailure';
+import { saveSyncState } from './saveSyncState';
+import { SessionTimer } from './SessionTimer';
+import type { SyncContext } from './SyncContext';
+import { syncNotifications, type SyncMode } from './syncNotifications';
+import { getPollDelayMs, getRateLimitDelayMs, isFullSyncDue } from './syncTiming';
+
+/** `foreground` covers launch, return to the foreground and return of the network. */
+export type SyncTrigger = 'foreground' | 'interval' | 'manual';
+
+/** The only owner of polling. It runs one sync at a time, within GitHub's poll and rate limits. */
+export class SyncScheduler {
+  private readonly mutex = new Mutex();
+  private readonly timer: SessionTimer;
+
+  constructor(
+    private readonly context: SyncContext,
+    private syncIntervalMin: number,
+  ) {
+    this.timer = new SessionTimer(context);
+  }
+
+  /** Resolves with true when a listing was stored. A failure is reported in the sync state. */
+  requestSync(trigger: SyncTrigger): Promise<boolean> {
+    return this.mutex.runExclusive(async () => {
+      try {
+        return await this.syncIfPermitted(trigger);
+      } catch {
+        if (!this.context.signal.aborted) {
+          this.context.listener.onStorageFailed();
+          this.scheduleIntervalSync();
+        }
+        return false;
+      }
+    });
+  }
+
+  setSyncInterval(syncIntervalMin: number): void {
+    this.syncIntervalMin = syncIntervalMin;
+    this.scheduleIntervalSync();
+  }
+
+  /** Rejects only when the database is unavailable. */
+  private async syncIfPermitted(trigger: SyncTrigger): Promise<boolean> {
+    const { clock, database, network } = this.context;
+    const syncState = await readSyncState(database);
+    const delayMs = getRequiredDelayMs(trigger, syncState, clock.getTime());
+    if (delayMs > 0) {
+      this.scheduleSync(trigger, delayMs);
+      return false;
+    }
+    if (!network.isOnline() && trigger !== 'manual') {
+      return false;
+    }
+
+    const isStored = await this.runSync(getSyncMode(trigger, syncState, clock.getTime()));
+    const rateLimitDelayMs = getRateLimitDelayMs(await readSyncState(database), clock.getTime());
+    if (rateLimitDelayMs > 0) {
+      this.scheduleSync('foreground', rateLimitDelayMs);
+    } else {
+      this.scheduleIntervalSync();
+    }
+    return isStored;
+  }
+
+  private async runSync(mode: SyncMode): Promise<boolean> {
+    const { clock, listener } = this.context;
+    listener.onProgressChanged({ savedCount: 0, listedCount: 0 });
+    try {
+      await syncNotifications(this.context, mode);
+      return true;
+    } catch (error) {
+      await saveSyncState(this.context, describeFailure(error, clock.getTime()));
+      return false;
+    } finally {
+      listener.onProgressChanged(null);
+    }
+  }
+
+  private scheduleIntervalSync(): void {
+    if (this.syncIntervalMin > 0) {
+      this.scheduleSync('interval', this.syncIntervalMin * 60_000);
+    } else {
+      this.timer.cancel();
+    }
+  }
+
+  private scheduleSync(trigger: SyncTrigger, delayMs: number): void {
+    this.timer.start(() => {
+      if (this.context.appState.getStatus() !== 'background') {
+        void this.requestSync(trigger);
+      }
+    }, delayMs);
+  }
+}
+
+function getRequiredDelayMs(trigger: SyncTrigger, syncState: SyncState, now: number): number {
+  const pollDelayMs = trigger === 'manual' ? 0 : getPollDelayMs(syncState, now);
+  return Math.max(pollDelayMs, getRateLimitDelayMs(syncState, now));
+}
+
+function getSyncMode(trigger: SyncTrigger, syncState: SyncState, now: number): SyncMode {
+  if (trigger === 'manual') {
+    return 'refresh';
+  }
+  const isFirstSync = syncState.lastFullSyncAt === null;
+  return isFirstSync || (trigger === 'foreground' && isFullSyncDue(syncState, now))
+    ? 'full'
+    : 'poll';
+}

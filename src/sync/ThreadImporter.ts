@@ -1,0 +1,105 @@
+import {
+  readThreadsByEnrichmentStatus,
+  readThreadsById,
+} from '../services/database/threadRepository';
+import type { SubjectResult } from '../services/github/enrichment/fetchSubjects';
+import { RateLimitError, type GitHubError } from '../services/github/GitHubError';
+import { createThread, mergeListedThread } from '../triage/mergeListedThread';
+import type { EnrichmentStatus, ListedThread, Thread } from '../types/thread';
+import { saveThreadUpdates, type ThreadUpdate } from './saveThreadUpdates';
+import type { SyncContext } from './SyncContext';
+import { ThreadEnricher } from './ThreadEnricher';
+import { waitForAll } from './waitForAll';
+
+/** Stores the threads of one sync, and enriches only the new, changed and retried ones. */
+export class ThreadImporter {
+  private readonly listedThreads = new Map<string, ListedThread>();
+  private readonly savedThreadIds = new Set<string>();
+  private readonly enrichmentErrors: GitHubError[] = [];
+  private readonly enricher: ThreadEnricher;
+
+  constructor(
+    private readonly context: SyncContext,
+    private readonly retriedStatuses: EnrichmentStatus[],
+  ) {
+    this.enricher = new ThreadEnricher(context.github, results => this.saveResults(results));
+  }
+
+  /** Skips a thread that an earlier call imported. If it changed since, the next poll lists it. */
+  async importThreads(threads: ListedThread[]): Promise<void> {
+    const addedThreads = threads.filter(thread => !this.listedThreads.has(thread.id));
+    addedThreads.forEach(thread => this.listedThreads.set(thread.id, thread));
+    this.reportProgress();
+
+    const storedThreads = await readThreadsById(
+      this.context.database,
+      addedThreads.map(thread => thread.id),
+    );
+    const changedThreads: Thread[] = [];
+    const unchangedUpdates: ThreadUpdate[] = [];
+    for (const listed of addedThreads) {
+      const stored = storedThreads.get(listed.id);
+      if (!stored) {
+        changedThreads.push(createThread(listed, this.context.clock.getTime()));
+      } else if (this.needsEnrichment(stored, listed)) {
+        changedThreads.push(mergeListedThread(stored, listed));
+      } else {
+        unchangedUpdates.push({ thread: stored, listed });
+      }
+    }
+    await waitForAll([
+      this.enricher.enrichThreads(changedThreads),
+      this.saveUpdates(unchangedUpdates),
+    ]);
+  }
+
+  /** Completes the enrichment. Resolves with the most significant error of its requests, if any. */
+  async finishImport(): Promise<GitHubError | undefined> {
+    const retriedThreads = await readThreadsByEnrichmentStatus(
+      this.context.database,
+      this.retriedStatuses,
+    );
+    await this.enricher.enrichThreads(
+      retriedThreads.filter(thread => !this.listedThreads.has(thread.id) && !thread.doneRemotely),
+    );
+    await this.enricher.enrichDeferredThreads();
+    return (
+      this.enrichmentErrors.find(error => error instanceof RateLimitError) ??
+      this.enrichmentErrors[0]
+    );
+  }
+
+  private needsEnrichment(stored: Thread, listed: ListedThread): boolean {
+    return (
+      listed.updatedAt > stored.updatedAt ||
+      listed.title !== stored.title ||
+      this.retriedStatuses.includes(stored.enrichmentStatus)
+    );
+  }
+
+  private saveResults(results: SubjectResult[]): Promise<void> {
+    this.enrichmentErrors.push(...results.flatMap(result => result.error ?? []));
+    return this.saveUpdates(
+      results.map(enrichment => ({
+        thread: enrichment.thread,
+        listed: this.listedThreads.get(enrichment.thread.id),
+        enrichment,
+      })),
+    );
+  }
+
+  private async saveUpdates(updates: ThreadUpdate[]): Promise<void> {
+    await saveThreadUpdates(this.context, updates);
+    updates
+      .filter(update => update.listed)
+      .forEach(update => this.savedThreadIds.add(update.thread.id));
+    this.reportProgress();
+  }
+
+  private reportProgress(): void {
+    this.context.listener.onProgressChanged({
+      savedCount: this.savedThreadIds.size,
+      listedCount: this.listedThreads.size,
+    });
+  }
+}

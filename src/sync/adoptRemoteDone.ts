@@ -1,0 +1,41 @@
+import {
+  readThreadIdsNotDoneRemotely,
+  readThreadsById,
+  writeThreads,
+} from '../services/database/threadRepository';
+import { fetchNotificationPage } from '../services/github/fetchNotificationPage';
+import { completeListing, type Listing } from './listNotifications';
+import type { SyncContext } from './SyncContext';
+
+/** Marks the stored threads that the unconditional `listing` omits as done on GitHub. */
+export async function adoptRemoteDone(context: SyncContext, listing: Listing): Promise<void> {
+  const { database, github } = context;
+  let absentIds = findAbsentIds(await readThreadIdsNotDoneRemotely(database), listing);
+
+  // A thread can fall between two pages that shift during a listing.
+  if (absentIds.length > 0 && listing.pageCount > 1) {
+    const query = { includesRead: true };
+    const secondListing = await completeListing(
+      github,
+      query,
+      await fetchNotificationPage(github, query, 1),
+    );
+    absentIds = findAbsentIds(absentIds, secondListing);
+  }
+
+  const doneThreads = await database.runTransaction(async transaction => {
+    const storedThreads = await readThreadsById(transaction, absentIds);
+    const threads = Array.from(storedThreads.values(), thread => ({
+      ...thread,
+      doneRemotely: true,
+    }));
+    await writeThreads(transaction, threads);
+    return threads;
+  });
+  context.listener.onThreadsSaved(doneThreads);
+}
+
+function findAbsentIds(threadIds: string[], listing: Listing): string[] {
+  const listedIds = new Set(listing.threads.map(thread => thread.id));
+  return listing.isComplete ? threadIds.filter(id => !listedIds.has(id)) : [];
+}

@@ -1,0 +1,86 @@
+import { readSyncState } from '../services/database/syncStateRepository';
+import {
+  fetchNotificationPage,
+  type ListingQuery,
+  type NotificationPage,
+} from '../services/github/fetchNotificationPage';
+import type { SyncState } from '../types/sync';
+import { adoptRemoteDone } from './adoptRemoteDone';
+import { deleteExpiredThreads } from './deleteExpiredThreads';
+import { completeListing, type Listing } from './listNotifications';
+import { describeFailure } from './describeFailure';
+import { saveSyncState } from './saveSyncState';
+import type { SyncContext } from './SyncContext';
+import { ThreadImporter } from './ThreadImporter';
+import { waitForAll } from './waitForAll';
+
+/** A thread can be listed some time after its `updated_at`. */
+const SINCE_OVERLAP_MS = 5 * 60_000;
+
+/**
+ * `poll` lists only changes. `full` lists everything, which also shows what was read or marked done
+ * on GitHub. `refresh` is `full` plus a retry of inaccessible subjects.
+ */
+export type SyncMode = 'poll' | 'full' | 'refresh';
+
+/**
+ * Runs one sync, and rejects when the listing could not be stored. The listing cursor advances
+ * last, so the next sync repeats whatever an interrupted one did not store.
+ */
+export async function syncNotifications(context: SyncContext, mode: SyncMode): Promise<void> {
+  const previousState = await readSyncState(context.database);
+  const query = mode === 'poll' ? createPollQuery(previousState) : { includesRead: true };
+  const importer = new ThreadImporter(
+    context,
+    mode === 'refresh' ? ['failed', 'inaccessible'] : ['failed'],
+  );
+
+  const firstPage = await fetchNotificationPage(context.github, query, 1);
+  const pendingListing = completeListing(context.github, query, firstPage);
+  await waitForAll([
+    importer.importThreads(firstPage.threads),
+    pendingListing.then(({ threads }) => importer.importThreads(threads)),
+  ]);
+  const enrichmentError = await importer.finishImport();
+
+  const listing = await pendingListing;
+  if (mode !== 'poll') {
+    await adoptRemoteDone(context, listing);
+    await deleteExpiredThreads(context, firstPage.serverTime ?? 0);
+  }
+
+  const now = context.clock.getTime();
+  await saveSyncState(context, {
+    ...(firstPage.isModified && getListingState(previousState, firstPage, listing, mode)),
+    ...(mode !== 'poll' && { lastFullSyncAt: now }),
+    pollIntervalSec: firstPage.pollIntervalSec ?? previousState.pollIntervalSec,
+    lastSyncAt: now,
+    ...(enrichmentError
+      ? describeFailure(enrichmentError, now)
+      : { lastError: null, rateLimitedUntil: null }),
+  });
+}
+
+function createPollQuery({ lastModified, lastServerTime }: SyncState): ListingQuery {
+  return {
+    includesRead: true,
+    ifModifiedSince: lastModified ?? undefined,
+    since: lastServerTime === null ? undefined : lastServerTime - SINCE_OVERLAP_MS,
+  };
+}
+
+/** A poll sees a part of the account, so it can set the two notices but not clear them. */
+function getListingState(
+  previous: SyncState,
+  firstPage: NotificationPage,
+  listing: Listing,
+  mode: SyncMode,
+): Partial<SyncState> {
+  const isPoll = mode === 'poll';
+  return {
+    lastModified: firstPage.lastModified ?? previous.lastModified,
+    lastServerTime: firstPage.serverTime,
+    isTruncated: listing.isTruncated || (isPoll && previous.isTruncated),
+    hasPartialSsoResults: listing.hasPartialSsoResults || (isPoll && previous.hasPartialSsoResults),
+  };
+}

@@ -1,0 +1,66 @@
+import { uniqBy } from 'es-toolkit';
+import type { SubjectSnapshot } from '../types/subject';
+import type { SubjectDetails, Thread } from '../types/thread';
+import { attributeSnykActivity } from './attributeSnykActivity';
+import { hasLogin } from './classifyActor';
+import { findPendingRequests, type ViewerParticipation } from './findPendingRequests';
+import { summarizePost } from './summarizePost';
+
+/** Reduces a fetched subject to the facts that are stored. `thread.details` is the previous result. */
+export function summarizeSubject(
+  thread: Thread,
+  fetchedSnapshot: SubjectSnapshot,
+  viewerLogin: string,
+): SubjectDetails {
+  const snapshot = attributeSnykActivity(thread.title, fetchedSnapshot);
+  const viewer = getViewerParticipation(thread, snapshot, viewerLogin);
+  const otherPosts = snapshot.posts.filter(post => !hasLogin(post.author, viewerLogin)).reverse();
+  return {
+    url: snapshot.url,
+    state: snapshot.state,
+    checks: snapshot.checks,
+    reviewRequest: getReviewRequest(snapshot),
+    creation: summarizePost(snapshot.description),
+    latestPosts: uniqBy(otherPosts, post => post.author.login).map(summarizePost),
+    pendingRequests: findPendingRequests(thread, snapshot, viewer),
+    hasViewerParticipated: viewer.hasParticipated,
+    completeUntil: isMissingUnreadPosts(thread, snapshot) ? null : thread.updatedAt,
+  };
+}
+
+/** True when `snapshot` omits posts that were neither read nor covered by an earlier enrichment. */
+export function isMissingUnreadPosts(thread: Thread, snapshot: SubjectSnapshot): boolean {
+  const knownUntil = Math.max(
+    thread.initiallyReadUntil,
+    thread.lastReadAt ?? 0,
+    thread.details?.completeUntil ?? 0,
+  );
+  return snapshot.incompleteUntil !== null && snapshot.incompleteUntil > knownUntil;
+}
+
+function getViewerParticipation(
+  thread: Thread,
+  snapshot: SubjectSnapshot,
+  login: string,
+): ViewerParticipation {
+  const postTimes = snapshot.posts
+    .filter(post => hasLogin(post.author, login))
+    .map(post => post.createdAt);
+  const lastPostAt = Math.max(snapshot.viewerReviewedAt ?? 0, ...postTimes);
+  const hasParticipated =
+    lastPostAt > 0 ||
+    hasLogin(snapshot.description.author, login) ||
+    thread.reason === 'comment' ||
+    thread.details?.hasViewerParticipated === true;
+  return { login, hasParticipated, lastPostAt };
+}
+
+function getReviewRequest(snapshot: SubjectSnapshot): SubjectDetails['reviewRequest'] {
+  if (snapshot.state === 'closed' || snapshot.state === 'merged') {
+    return null;
+  }
+  if (snapshot.hasDirectReviewRequest) {
+    return 'direct';
+  }
+  return snapshot.hasTeamReviewRequest ? 'team' : null;
+}

@@ -1,0 +1,25 @@
+import type { ActorKind, Lane } from './actor';
+import type { Activity, PendingRequest, Thread } from './thread';
+
+export type ActorSource = 'humanRequest' | 'latestPost' | 'author' | 'none';
+
+export type ActorKindSource = 'aiList' | 'botAccount' | 'botList' | 'userAccount' | 'subjectType';
+
+export interface ActorResolution {
+  /** The activity that made its author the actor; null when the actor is unknown. */
+  activity: Activity | null;
+  actorLogin: string | null;
+  actorKind: ActorKind;
+  actorSource: ActorSource;
+  actorKindSource: ActorKindSource;
+  /** Newest first. */
+  pendingHumanRequests: PendingRequest[];
+}
+
+/** A thread with its derived actor, lane and state. */
+export interface Notification extends Thread, ActorResolution {
+  lane: Lane;
+  read: boolean;
+  muted: boolean;
+  archived: boolean;
+}
