@@ -1,0 +1,98 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { startOfDay } from 'date-fns/startOfDay';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { formatAge } from '../../i18n/formatTime';
+import { selectVisibleNotifications } from '../../store/inbox/inboxSelectors';
+import { refreshInbox } from '../../store/sync/refreshInbox';
+import { space, usePalette } from '../../theme';
+import { groupIntoSections, type InboxEntry } from '../../triage/groupIntoSections';
+import type { Notification } from '../../types/notification';
+import { SectionCaption } from '../ui/SectionCaption';
+import { EmptyList } from './EmptyList';
+import { ListFooter } from './ListFooter';
+import { NotificationRow } from './NotificationRow';
+
+export function NotificationList({
+  onOpen,
+}: {
+  onOpen(notification: Notification): void;
+}): ReactElement {
+  const { t } = useTranslation('inbox');
+  const dispatch = useAppDispatch();
+  const palette = usePalette();
+  const lane = useAppSelector(state => state.inboxView.lane);
+  const isRefreshing = useAppSelector(state => state.sync.isRefreshing);
+  const notifications = useAppSelector(selectVisibleNotifications);
+  const now = useCurrentTime();
+  const todayStart = startOfDay(now).getTime();
+  const entries = useMemo(
+    () => groupIntoSections(notifications, todayStart),
+    [notifications, todayStart],
+  );
+
+  const renderEntry: ListRenderItem<InboxEntry> = ({ item, index }) =>
+    typeof item === 'string' ? (
+      <SectionCaption title={t(`sections.${item}`)} />
+    ) : (
+      <NotificationRow
+        notification={item}
+        ageText={formatAge(item.updatedAt, now)}
+        isFirstInSection={typeof entries[index - 1] !== 'object'}
+        isLastInSection={typeof entries[index + 1] !== 'object'}
+        onOpen={onOpen}
+      />
+    );
+
+  const refreshControl = (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={() => dispatch(refreshInbox())}
+      tintColor={palette.labelSecondary}
+      colors={[palette.green]}
+      progressBackgroundColor={palette.raisedBackground}
+    />
+  );
+
+  if (entries.length === 0) {
+    return (
+      <ScrollView
+        testID="inbox-list"
+        refreshControl={refreshControl}
+        contentContainerStyle={[styles.content, styles.empty]}
+      >
+        <EmptyList />
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      key={lane}
+      testID="inbox-list"
+      data={entries}
+      renderItem={renderEntry}
+      keyExtractor={getEntryKey}
+      getItemType={getEntryType}
+      maintainVisibleContentPosition={{ autoscrollToTopThreshold: 0 }}
+      refreshControl={refreshControl}
+      ListFooterComponent={ListFooter}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+function getEntryKey(entry: InboxEntry): string {
+  return typeof entry === 'string' ? entry : entry.id;
+}
+
+function getEntryType(entry: InboxEntry): string {
+  return typeof entry === 'string' ? 'caption' : 'row';
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space[16] },
+  empty: { flexGrow: 1 },
+});

@@ -1,0 +1,27 @@
+import { useCallback } from 'react';
+import { toastShown } from '../store/toastSlice';
+import { useAppDispatch } from './storeHooks';
+import { useServices } from './useServices';
+
+export function isOpenableUrl(url: string): boolean {
+  return /^(https?:\/\/|mailto:)/i.test(url);
+}
+
+/** Opens `https`, `http` and `mailto` URLs outside the app, and shows a toast for any other. */
+export function useOpenLink(): (url: string) => void {
+  const { links } = useServices();
+  const dispatch = useAppDispatch();
+  return useCallback(
+    url => {
+      const showFailure = (): void => {
+        dispatch(toastShown({ kind: 'error', error: 'linkFailed' }));
+      };
+      if (isOpenableUrl(url)) {
+        links.openUrl(url).catch(showFailure);
+      } else {
+        showFailure();
+      }
+    },
+    [dispatch, links],
+  );
+}

@@ -1,0 +1,24 @@
+import { createInstance } from 'i18next';
+import common from './en/common.json';
+import connect from './en/connect.json';
+import inbox from './en/inbox.json';
+
+const englishResources = { common, connect, inbox };
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof englishResources;
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.init({
+  lng: 'en',
+  defaultNS: 'common',
+  resources: { en: englishResources },
+  initAsync: false,
+  // React Native renders strings as text, never as markup.
+  interpolation: { escapeValue: false },
+});

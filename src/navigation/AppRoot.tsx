@@ -1,0 +1,48 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StatusBar, useColorScheme } from 'react-native';
+import { ToastHost } from '../components/ToastHost';
+import { ScreenLayout } from '../components/ui/ScreenLayout';
+import { SheetHost } from '../components/ui/SheetHost';
+import { useAppSelector } from '../hooks/storeHooks';
+import { CrashScreen } from '../screens/CrashScreen';
+import { RecoveryScreen } from '../screens/RecoveryScreen';
+import { darkPalette, lightPalette, PaletteContext, usePalette } from '../theme';
+import { AppNavigator } from './AppNavigator';
+
+export function AppRoot(): ReactElement {
+  const appearance = useAppSelector(state => state.settings.appearance);
+  const systemColorScheme = useColorScheme();
+  const isDark = (appearance === 'system' ? systemColorScheme : appearance) === 'dark';
+  return (
+    <PaletteContext value={isDark ? darkPalette : lightPalette}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <ErrorBoundary FallbackComponent={CrashScreen}>
+        <AppContent />
+      </ErrorBoundary>
+    </PaletteContext>
+  );
+}
+
+function AppContent(): ReactElement {
+  const palette = usePalette();
+  const { status, storageProblem } = useAppSelector(state => state.session);
+  if (storageProblem) {
+    return <RecoveryScreen problem={storageProblem} />;
+  }
+  if (status === 'launching') {
+    return <ScreenLayout />;
+  }
+  return (
+    <NavigationContainer
+      theme={palette.isDark ? DarkTheme : DefaultTheme}
+      documentTitle={{ enabled: false }}
+    >
+      <SheetHost>
+        <AppNavigator />
+      </SheetHost>
+      <ToastHost />
+    </NavigationContainer>
+  );
+}

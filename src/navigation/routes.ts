@@ -1,0 +1,11 @@
+export type RouteParams = {
+  Welcome: undefined;
+  Connect: undefined;
+  Inbox: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RouteParams {}
+  }
+}

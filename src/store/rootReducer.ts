@@ -1,0 +1,18 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { inboxViewSlice } from './inbox/inboxViewSlice';
+import { sessionSlice } from './session/sessionSlice';
+import { actorListsSlice } from './settings/actorListsSlice';
+import { settingsSlice } from './settings/settingsSlice';
+import { syncSlice } from './sync/syncSlice';
+import { threadsSlice } from './threads/threadsSlice';
+import { toastSlice } from './toastSlice';
+
+export const rootReducer = combineSlices(
+  actorListsSlice,
+  inboxViewSlice,
+  sessionSlice,
+  settingsSlice,
+  syncSlice,
+  threadsSlice,
+  toastSlice,
+);

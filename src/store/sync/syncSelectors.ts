@@ -1,0 +1,7 @@
+import type { SyncProgress } from '../../types/sync';
+import type { RootState } from '../types';
+
+/** The progress of the account's first sync, or null when that is not running. */
+export function selectFirstSyncProgress({ sync }: RootState): SyncProgress | null {
+  return sync.lastSyncAt === null ? sync.progress : null;
+}

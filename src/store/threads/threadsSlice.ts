@@ -1,0 +1,52 @@
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { isEqual } from 'es-toolkit';
+import type { Thread } from '../../types/thread';
+
+/** Sorted by `updatedAt`, newest first, so that no selector sorts. */
+const initialState: Thread[] = [];
+
+export const threadsSlice = createSlice({
+  name: 'threads',
+  initialState,
+  reducers: {
+    threadsLoaded: (_state, action: PayloadAction<Thread[]>) => sortThreads(action.payload),
+    threadsChanged: (state, action: PayloadAction<Thread[]>) =>
+      upsertThreads(original(state) ?? state, action.payload),
+    threadsDeleted(state, action: PayloadAction<string[]>) {
+      const deletedIds = new Set(action.payload);
+      return (original(state) ?? state).filter(thread => !deletedIds.has(thread.id));
+    },
+  },
+});
+
+export const { threadsLoaded, threadsChanged, threadsDeleted } = threadsSlice.actions;
+
+/** A thread whose value did not change keeps its identity, so its row does not render again. */
+function upsertThreads(threads: Thread[], changedThreads: Thread[]): Thread[] {
+  const unmatchedThreads = new Map(changedThreads.map(thread => [thread.id, thread]));
+  let hasValueChanged = false;
+  let hasOrderChanged = false;
+  const updatedThreads = threads.map(thread => {
+    const changedThread = unmatchedThreads.get(thread.id);
+    if (!changedThread) {
+      return thread;
+    }
+    unmatchedThreads.delete(thread.id);
+    if (isEqual(changedThread, thread)) {
+      return thread;
+    }
+    hasValueChanged = true;
+    hasOrderChanged ||= changedThread.updatedAt !== thread.updatedAt;
+    return changedThread;
+  });
+  if (hasOrderChanged || unmatchedThreads.size > 0) {
+    return sortThreads([...updatedThreads, ...unmatchedThreads.values()]);
+  }
+  return hasValueChanged ? updatedThreads : threads;
+}
+
+function sortThreads(threads: Thread[]): Thread[] {
+  return [...threads].sort(
+    (first, second) => second.updatedAt - first.updatedAt || (first.id < second.id ? 1 : -1),
+  );
+}

@@ -1,0 +1,23 @@
+import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type { SyncSession } from '../sync/createSyncSession';
+import type { Services } from '../types/services';
+import type { rootReducer } from './rootReducer';
+
+export type RootState = ReturnType<typeof rootReducer>;
+
+/** The thunks' extra argument: the services, and the objects that cannot be Redux state. */
+export interface Runtime {
+  services: Services;
+  /** Null while no account is connected. */
+  session: SyncSession | null;
+  /** Shared by every caller of `launchApp`. */
+  launch: Promise<void> | null;
+}
+
+export type AppDispatch = ThunkDispatch<RootState, Runtime, UnknownAction>;
+export type AppThunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  RootState,
+  Runtime,
+  UnknownAction
+>;
