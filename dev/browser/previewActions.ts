@@ -1,0 +1,35 @@
+import type { Locator, Page } from 'playwright-core';
+
+/** Clicks a development control, which a phone-sized window hides. */
+export async function clickControl(page: Page, label: string): Promise<void> {
+  await page.locator('#controls').getByText(label, { exact: true }).dispatchEvent('click');
+}
+
+/** Covered screens stay in the page, so the last match is the visible one. */
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.locator('#root').getByRole('button', { name, exact: true }).last();
+}
+
+export async function answerVerificationPage(
+  page: Page,
+  decision: 'Authorize' | 'Cancel',
+): Promise<void> {
+  const [verificationPage] = await Promise.all([
+    page.context().waitForEvent('page'),
+    getButton(page, 'Copy & open verification page').click(),
+  ]);
+  await verificationPage.getByRole('button', { name: decision }).click();
+  await verificationPage.getByText('return to Trilane').waitFor();
+  await verificationPage.close();
+}
+
+/** Runs the device flow from Welcome, and resolves when the Inbox is shown. */
+export async function connectAccount(page: Page): Promise<void> {
+  await getButton(page, 'Connect account').click();
+  await answerVerificationPage(page, 'Authorize');
+  await page.getByRole('tab', { name: /^Humans/ }).waitFor();
+}
+
+export async function selectLane(page: Page, laneName: string): Promise<void> {
+  await page.getByRole('tab', { name: new RegExp(`^${laneName}`) }).click();
+}

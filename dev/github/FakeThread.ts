@@ -1,0 +1,185 @@
+import type { FakeAccount } from './accounts';
+import type {
+  FakeComment,
+  FakeEvent,
+  FakeGitHubOptions,
+  FakeReview,
+  FakeSubject,
+  InlineCommentInput,
+  Reviewer,
+  ReviewState,
+} from './model';
+
+const REASON_PRIORITY = [
+  'mention',
+  'team_mention',
+  'assign',
+  'review_requested',
+  'comment',
+  'manual',
+  'author',
+  'state_change',
+  'subscribed',
+];
+const UNMUTING_REASONS = ['mention', 'assign', 'review_requested'];
+
+export interface ThreadEnvironment {
+  readonly viewer: FakeAccount;
+  readonly options: FakeGitHubOptions;
+  createId(): number;
+  createTimestamp(): number;
+}
+
+interface ReviewInput {
+  state?: ReviewState;
+  body?: string;
+  comments?: InlineCommentInput[];
+}
+
+/** A subject and the viewer's notification thread for it. Each activity notifies as GitHub does. */
+export class FakeThread {
+  readonly id: string;
+  readonly createdAt: number;
+  readonly comments: FakeComment[] = [];
+  readonly reviews: FakeReview[] = [];
+  readonly events: FakeEvent[] = [];
+  requestedReviewers: Reviewer[] = [];
+  unread = true;
+  ignored = false;
+  updatedAt: number;
+  /** Orders the listing and decides on 304. The viewer's own activity does not advance it. */
+  notifiedAt: number;
+  lastReadAt: number | null = null;
+  doneAt: number | null = null;
+  latestActivity: 'comment' | 'review' | 'push' | 'other' = 'other';
+
+  constructor(
+    private readonly environment: ThreadEnvironment,
+    readonly subject: FakeSubject,
+    public reason: string,
+  ) {
+    this.id = String(environment.createId());
+    this.createdAt = environment.createTimestamp();
+    this.updatedAt = this.createdAt;
+    this.notifiedAt = this.createdAt;
+    this.updateReason(this.findMentionReason(subject.body ?? ''));
+  }
+
+  get done(): boolean {
+    return this.doneAt !== null;
+  }
+
+  addComment(author: FakeAccount | null, body: string = 'Looks reasonable to me.'): this {
+    const createdAt = this.recordActivity(author, 'comment', this.findMentionReason(body));
+    this.comments.push({ id: this.environment.createId(), author, body, createdAt });
+    return this;
+  }
+
+  addReview(
+    author: FakeAccount | null,
+    { state = 'COMMENTED', body = '', comments = [] }: ReviewInput,
+  ): this {
+    const text = [body, ...comments.map(comment => comment.body)].join('\n');
+    const createdAt = this.recordActivity(author, 'review', this.findMentionReason(text));
+    this.reviews.push({
+      id: this.environment.createId(),
+      author,
+      body,
+      createdAt,
+      state,
+      comments: comments.map(comment => ({
+        ...comment,
+        id: this.environment.createId(),
+        author,
+        createdAt,
+      })),
+    });
+    return author ? this.withdrawReviewRequest(author) : this;
+  }
+
+  requestReview(actor: FakeAccount, target: Reviewer = this.environment.viewer): this {
+    const concernsViewer = target === this.environment.viewer || target === 'viewerTeam';
+    const createdAt = this.recordActivity(
+      actor,
+      'other',
+      concernsViewer ? 'review_requested' : null,
+    );
+    this.events.push({ type: 'REVIEW_REQUESTED_EVENT', actor, target, createdAt });
+    this.withdrawReviewRequest(target).requestedReviewers.push(target);
+    return this;
+  }
+
+  withdrawReviewRequest(target: Reviewer = this.environment.viewer): this {
+    this.requestedReviewers = this.requestedReviewers.filter(reviewer => reviewer !== target);
+    return this;
+  }
+
+  assignViewer(actor: FakeAccount): this {
+    const createdAt = this.recordActivity(actor, 'other', 'assign');
+    this.events.push({ type: 'ASSIGNED_EVENT', actor, target: this.environment.viewer, createdAt });
+    return this;
+  }
+
+  pushCommit(actor: FakeAccount): this {
+    this.recordActivity(actor, 'push', null);
+    return this;
+  }
+
+  changeState(actor: FakeAccount, state: FakeSubject['state']): this {
+    this.subject.state = state;
+    this.recordActivity(actor, 'other', null);
+    return this;
+  }
+
+  markRead(): this {
+    this.unread = false;
+    this.lastReadAt = this.environment.createTimestamp();
+    return this;
+  }
+
+  markDone(): this {
+    this.doneAt = this.environment.createTimestamp();
+    return this.environment.options.doneClearsUnread ? this.markRead() : this;
+  }
+
+  private recordActivity(
+    actor: FakeAccount | null,
+    kind: FakeThread['latestActivity'],
+    reason: string | null,
+  ): number {
+    const time = this.environment.createTimestamp();
+    this.updatedAt = time;
+    this.latestActivity = kind;
+    if (actor === this.environment.viewer) {
+      this.updateReason(kind === 'comment' ? 'comment' : null);
+      this.markRead();
+      return time;
+    }
+    this.notifiedAt = time;
+    this.updateReason(reason);
+    this.ignored &&= !UNMUTING_REASONS.includes(reason ?? '');
+    if (!this.ignored) {
+      this.unread = true;
+      this.doneAt = null;
+    }
+    return time;
+  }
+
+  private updateReason(reason: string | null): void {
+    if (reason === null) {
+      return;
+    }
+    const hasPriority = REASON_PRIORITY.indexOf(reason) < REASON_PRIORITY.indexOf(this.reason);
+    if (hasPriority || this.environment.options.reasonPolicy === 'latest') {
+      this.reason = reason;
+    }
+  }
+
+  private findMentionReason(text: string): string | null {
+    const words = text.toLowerCase().split(/[\s,.:?!]+/);
+    if (words.includes(`@${this.environment.viewer.login}`)) {
+      return 'mention';
+    }
+    return words.some(word => word.startsWith('@acme/')) ? 'team_mention' : null;
+  }
+}

@@ -1,0 +1,66 @@
+import type { FakeGitHub } from '../FakeGitHub';
+import type { FakeThread } from '../FakeThread';
+import { formatTimestamp, getSubjectWebUrl } from '../urls';
+import { createConnection, type PageArguments } from './connections';
+import {
+  createActorNode,
+  createCommentNode,
+  createEventNode,
+  createReviewerNode,
+  createReviewNode,
+} from './postNodes';
+
+/** An Issue or a Discussion, and the fields that a PullRequest shares with them. */
+export function createSubjectNode(github: FakeGitHub, thread: FakeThread): object {
+  const { subject } = thread;
+  return {
+    __typename: subject.type,
+    url: getSubjectWebUrl(github.webUrl, subject),
+    title: subject.title,
+    author: createActorNode(github, subject.author),
+    body: subject.body ?? '',
+    createdAt: formatTimestamp(thread.createdAt),
+    state: subject.state === 'draft' ? 'OPEN' : subject.state.toUpperCase(),
+    closed: subject.state === 'closed' || subject.state === 'merged',
+    comments: (page: PageArguments) =>
+      createConnection(thread.comments, page, comment => createCommentNode(github, comment)),
+    timelineItems: ({ itemTypes, ...page }: PageArguments & { itemTypes?: string[] }) =>
+      createConnection(
+        thread.events.filter(event => itemTypes?.includes(event.type) ?? true),
+        page,
+        event => createEventNode(github, event),
+      ),
+  };
+}
+
+export function createPullRequestNode(github: FakeGitHub, thread: FakeThread): object {
+  const { subject } = thread;
+  const viewerReview = thread.reviews.findLast(review => review.author === github.viewer);
+  return {
+    ...createSubjectNode(github, thread),
+    isDraft: subject.state === 'draft',
+    headRefName: subject.headBranch,
+    statusCheckRollup: subject.checks && { state: subject.checks },
+    viewerLatestReview: viewerReview && createReviewNode(github, viewerReview),
+    reviewRequests: (page: PageArguments) =>
+      createConnection(thread.requestedReviewers, page, reviewer => ({
+        requestedReviewer: () => createReviewerNode(github, reviewer),
+      })),
+    reviews: ({ states, ...page }: PageArguments & { states?: string[] }) =>
+      createConnection(
+        thread.reviews.filter(review => states?.includes(review.state) ?? true),
+        page,
+        review => createReviewNode(github, review),
+      ),
+  };
+}
+
+export function createReleaseNode(github: FakeGitHub, { subject, createdAt }: FakeThread): object {
+  return {
+    databaseId: subject.number,
+    url: getSubjectWebUrl(github.webUrl, subject),
+    createdAt: formatTimestamp(createdAt),
+    // The field's type is User, so an app is null.
+    author: subject.author?.type === 'User' ? createActorNode(github, subject.author) : null,
+  };
+}

@@ -1,0 +1,40 @@
+import { clickControl, connectAccount, selectLane } from '../../browser/previewActions';
+import type { Scenario } from '../ScreenshotSession';
+
+export const captureLanes: Scenario = async ({ page, github, captureState }) => {
+  const releaseResponses = github.traffic.holdResponses(/\/api\/notifications/);
+  await connectAccount(page);
+  await captureState('inbox-loading');
+  releaseResponses();
+
+  await page.getByText('Retry card payments').waitFor();
+  for (const laneName of ['Bots', 'AI', 'Humans']) {
+    await selectLane(page, laneName);
+    await captureState(`inbox-${laneName.toLowerCase()}`);
+  }
+
+  await page.getByText('Date picker loses focus').click();
+  await captureState('inbox-summary');
+};
+
+export const captureSyncStates: Scenario = async ({ page, github, captureState }) => {
+  github.threads = [];
+  await connectAccount(page);
+  await page.getByText('Nothing here.').waitFor();
+  await clickControl(page, 'Offline');
+  await captureState('inbox-empty-offline');
+  await clickControl(page, 'Offline');
+
+  await clickControl(page, 'Server error');
+  await page.getByText('GitHub isn’t responding').waitFor();
+  await captureState('inbox-error');
+
+  await clickControl(page, 'Rate limit');
+  await page.getByText(/Sync resumes at/).waitFor();
+  await captureState('inbox-rate-limited');
+
+  await clickControl(page, 'Expire token');
+  await clickControl(page, 'Advance clock 1 hour');
+  await page.getByText('Session expired – reconnect').waitFor();
+  await captureState('inbox-expired');
+};

@@ -1,0 +1,79 @@
+import axios, { type AxiosAdapter } from 'axios';
+import { createSettingsStore, type KeyValueStorage } from '../../src/services/createSettingsStore';
+import { createDatabase } from '../../src/services/database/createDatabase';
+import type { GitHubConfig, Services } from '../../src/types/services';
+import type { SqlExecutor } from '../../src/types/services/database';
+import type { AppStatus } from '../../src/types/services/platform';
+import { FAKE_CLIENT_ID } from '../github/clientId';
+import type { FakeClock } from './FakeClock';
+import { FakeKeychain } from './FakeKeychain';
+import { ObservableValue } from './ObservableValue';
+
+/** What differs between the browser and Node. */
+export interface FakePlatform {
+  clock: FakeClock;
+  connection: SqlExecutor;
+  githubUrl: string;
+  httpAdapter: AxiosAdapter;
+  keychainStorage: KeyValueStorage;
+  settingsStorage: KeyValueStorage;
+}
+
+/** A phone's state, which outlives the app's process. */
+export class FakeDevice {
+  readonly appStatus = new ObservableValue<AppStatus>('active');
+  readonly isOnline = new ObservableValue(true);
+  readonly keychain: FakeKeychain;
+  readonly githubConfig: GitHubConfig;
+  readonly openedUrls: string[] = [];
+  clipboardText = '';
+  isDiskFull = false;
+  requestTimeoutMs = 20_000;
+
+  constructor(readonly platform: FakePlatform) {
+    this.keychain = new FakeKeychain(platform.keychainStorage);
+    this.githubConfig = {
+      webUrl: platform.githubUrl,
+      apiUrl: `${platform.githubUrl}/api`,
+      clientId: FAKE_CLIENT_ID,
+    };
+  }
+
+  removeAllListeners(): void {
+    this.appStatus.removeAllListeners();
+    this.isOnline.removeAllListeners();
+  }
+
+  /** Creates the services of one app process. */
+  createServices(overrides: Partial<FakePlatform> = {}): Services {
+    const { clock, connection, httpAdapter, settingsStorage } = { ...this.platform, ...overrides };
+    return {
+      appState: { getStatus: this.appStatus.get, subscribe: this.appStatus.subscribe },
+      clipboard: { copyText: text => (this.clipboardText = text) },
+      clock,
+      database: createDatabase({
+        execute: (sql, parameters) =>
+          this.isDiskFull && sql.startsWith('INSERT')
+            ? Promise.reject(new Error('SQLITE_FULL: database or disk is full'))
+            : connection.execute(sql, parameters),
+      }),
+      githubConfig: this.githubConfig,
+      httpClient: axios.create({
+        timeout: this.requestTimeoutMs,
+        proxy: false,
+        adapter: config =>
+          this.isOnline.get()
+            ? httpAdapter(config)
+            : Promise.reject(new Error('The device is offline.')),
+      }),
+      links: {
+        openUrl: async url => {
+          this.openedUrls.push(url);
+        },
+      },
+      network: { isOnline: this.isOnline.get, subscribe: this.isOnline.subscribe },
+      settingsStore: createSettingsStore(settingsStorage),
+      tokenStore: this.keychain,
+    };
+  }
+}
