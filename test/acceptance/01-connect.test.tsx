@@ -1,0 +1,20 @@
+import { seedInbox } from '../../dev/seed/seedInbox';
+import { github } from '../support/environment';
+import { answerDeviceCode, getRow, launch, press, selectLane } from '../support/renderedApp';
+
+beforeEach(async () => {
+  seedInbox(github);
+  await launch();
+  await press('Connect account');
+  await answerDeviceCode('approved');
+});
+
+test.each([
+  ['Humans', 'Retry card payments after a gateway timeout'],
+  ['AI', 'Page through the audit log'],
+  ['Bots', 'Redesign the billing page'],
+])('fills the %s lane after the code is approved', async (laneName, title) => {
+  await selectLane(laneName);
+
+  expect(getRow(title)).toBeOnTheScreen();
+});

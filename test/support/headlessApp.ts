@@ -1,0 +1,70 @@
+import { setImmediate as waitForImmediate } from 'node:timers/promises';
+import { storeConnectedAccount } from '../../dev/services/storeConnectedAccount';
+import { getStore, type AppStore } from '../../src/store/createStore';
+import { launchApp } from '../../src/store/session/launchApp';
+import { refreshInbox } from '../../src/store/sync/refreshInbox';
+import {
+  selectNotification,
+  selectNotifications,
+} from '../../src/store/threads/notificationSelectors';
+import { clock, environment, findRequests, MINUTE } from './environment';
+
+// Drives the store, sync and database without React.
+
+export let store: AppStore;
+
+export function startLaunch() {
+  store = getStore(environment.startProcess());
+  return store.dispatch(launchApp());
+}
+
+export async function relaunch() {
+  await startLaunch();
+  await environment.waitUntilIdle();
+}
+
+export async function launchConnected() {
+  const accessToken = await storeConnectedAccount(environment);
+  await relaunch();
+  return accessToken;
+}
+
+export async function refresh() {
+  await store.dispatch(refreshInbox());
+  await environment.waitUntilIdle();
+}
+
+export async function advanceClock(durationMs) {
+  clock.advance(durationMs);
+  await environment.waitUntilIdle();
+}
+
+/** Advances the clock by the default sync interval. */
+export function waitForPoll() {
+  return advanceClock(5 * MINUTE);
+}
+
+/** Resolves when the server has computed `count` matching responses, delivered or held. */
+export async function waitForResponses(matcher, count = 1) {
+  await waitUntil(
+    () => findRequests(matcher).filter(request => request.status !== null).length >= count,
+  );
+}
+
+export async function waitUntil(isConditionMet, timeoutMs = 30_000) {
+  const deadline = Date.now() + timeoutMs;
+  while (!isConditionMet()) {
+    if (Date.now() > deadline) {
+      throw new Error(`Condition not met within timeoutMs=${timeoutMs}: ${isConditionMet}`);
+    }
+    await waitForImmediate();
+  }
+}
+
+export function getNotification(thread) {
+  return selectNotification(store.getState(), thread.id);
+}
+
+export function getNotifications() {
+  return selectNotifications(store.getState());
+}

@@ -1,0 +1,97 @@
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { escapeRegExp } from 'es-toolkit';
+import { setUpTests } from 'react-native-reanimated';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { App } from '../../App';
+import { storeConnectedAccount } from '../../dev/services/storeConnectedAccount';
+import type { Services } from '../../src/types/services';
+import { clock, environment, github, SECOND } from './environment';
+
+// Drives the rendered app. Each action resolves once the app is idle again.
+
+setUpTests();
+configure({ asyncUtilTimeout: 30_000 });
+
+const WINDOW_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+export let services: Services;
+let renderResult;
+
+afterEach(() => {
+  renderResult = undefined;
+});
+
+/** Runs `action`, then waits for the requests that it starts and for those of the resulting effects. */
+export async function perform(action) {
+  await act(async () => {
+    await action();
+    await environment.waitUntilIdle();
+  });
+  await act(() => environment.waitUntilIdle());
+}
+
+/** Starts a new app process without waiting for it. */
+export function renderApp() {
+  renderResult?.unmount();
+  services = environment.startProcess();
+  renderResult = render(
+    <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
+      <App services={services} />
+    </SafeAreaProvider>,
+  );
+}
+
+export async function launch() {
+  renderApp();
+  await perform(() => undefined);
+}
+
+export async function launchConnected() {
+  const accessToken = await storeConnectedAccount(environment);
+  await launch();
+  return accessToken;
+}
+
+export function press(name, role = 'button') {
+  const element = screen.getByRole(role, { name });
+  return perform(() => fireEvent.press(element));
+}
+
+export function advanceClock(durationMs) {
+  return perform(() => clock.advance(durationMs));
+}
+
+export function selectLane(laneName) {
+  return press(new RegExp(`^${laneName}`), 'tab');
+}
+
+export function pullToRefresh() {
+  const { onRefresh } = screen.getByTestId('inbox-list').props.refreshControl.props;
+  return perform(onRefresh);
+}
+
+function getRowName(title) {
+  return new RegExp(`^(Unread, )?${escapeRegExp(title)}, `);
+}
+
+export function queryRow(title) {
+  return screen.queryByLabelText(getRowName(title));
+}
+
+export function getRow(title) {
+  return screen.getByLabelText(getRowName(title));
+}
+
+export function openRow(title) {
+  const row = getRow(title);
+  return perform(() => fireEvent.press(row));
+}
+
+/** Answers the newest device code as the user would in a browser, and waits for the next poll. */
+export async function answerDeviceCode(status) {
+  github.authorization.deviceCodes.at(-1).status = status;
+  await advanceClock(5 * SECOND);
+}

@@ -1,0 +1,177 @@
+import { agents, bots, users } from '../../dev/github/accounts';
+import { github } from '../support/environment';
+import { getNotification, launchConnected, refresh } from '../support/headlessApp';
+
+const { viewer, mara, tomas } = users;
+
+function addBotComments(thread, commentCount = 3) {
+  const commenters = [bots.codecov, bots.vercel, bots.coderabbit];
+  for (let index = 0; index < commentCount; index++) {
+    thread.addComment(commenters[index % commenters.length]);
+  }
+  return thread;
+}
+
+describe('a pending human request', () => {
+  test.each([
+    ['review request', () => github.addThread().requestReview(tomas)],
+    ['team review request', () => github.addThread().requestReview(tomas, 'viewerTeam')],
+    ['mention', () => github.addThread().addComment(tomas, '@sam-dev ping')],
+    ['mention in the description', () => github.addThread({ author: tomas, body: 'cc @sam-dev' })],
+    [
+      'mention in an inline comment',
+      () => github.addThread().addReview(tomas, { comments: [{ body: '@sam-dev why?' }] }),
+    ],
+    ['team mention', () => github.addThread().addComment(tomas, '@acme/platform ping')],
+    ['assignment', () => github.addThread({ type: 'Issue' }).assignViewer(tomas)],
+    [
+      "comment on the viewer's subject",
+      () => github.addThread({ author: viewer }).addComment(tomas),
+    ],
+    [
+      "reply to the viewer's comment",
+      () => github.addThread().addComment(viewer).addComment(tomas),
+    ],
+  ])('keeps a %s in Humans after three bots comment', async (_name, createRequest) => {
+    const thread = addBotComments(createRequest());
+
+    await launchConnected();
+
+    expect(getNotification(thread)).toMatchObject({ lane: 'humans', actorLogin: 'tomas-k' });
+  });
+
+  test('is found behind 40 bot comments at the first sync', async () => {
+    const thread = addBotComments(github.addThread().addComment(tomas, '@sam-dev ping'), 40);
+
+    await launchConnected();
+
+    expect(getNotification(thread).lane).toBe('humans');
+  });
+
+  test('is kept after later comments push it out of the fetched window', async () => {
+    const thread = github.addThread().addComment(tomas, '@sam-dev ping');
+    await launchConnected();
+
+    addBotComments(thread, 120);
+    await refresh();
+
+    expect(getNotification(thread).lane).toBe('humans');
+  });
+
+  test('is kept after the thread is read', async () => {
+    const thread = github.addThread().addComment(tomas, '@sam-dev ping');
+    await launchConnected();
+
+    addBotComments(thread.markRead());
+    await refresh();
+
+    expect(getNotification(thread).lane).toBe('humans');
+  });
+
+  test('includes a team request that GraphQL reports as an error', async () => {
+    github.options.teamReviewer = 'error';
+    const thread = addBotComments(github.addThread().requestReview(tomas, 'viewerTeam'));
+
+    await launchConnected();
+
+    expect(getNotification(thread).lane).toBe('humans');
+  });
+
+  test.each([
+    ['the viewer comments', thread => thread.addComment(viewer)],
+    ['the viewer reviews', thread => thread.addReview(viewer, { state: 'APPROVED' })],
+    ['it is withdrawn', thread => thread.withdrawReviewRequest()],
+    ['the thread is marked done', thread => thread.markDone()],
+  ])('ends when %s', async (_name, endRequest) => {
+    const thread = github.addThread().requestReview(tomas);
+    await launchConnected();
+    endRequest(thread);
+    await refresh();
+
+    addBotComments(thread);
+    await refresh();
+
+    expect(getNotification(thread).lane).toBe('bots');
+  });
+
+  test.each([
+    ['review request', 'humans', () => github.addThread().requestReview(tomas)],
+    ['mention', 'bots', () => github.addThread().addComment(tomas, '@sam-dev ping')],
+  ])(
+    'from a %s that was read before the first sync gives the lane %s',
+    async (_name, lane, createRequest) => {
+      const thread = addBotComments(createRequest().markRead());
+
+      await launchConnected();
+
+      expect(getNotification(thread).lane).toBe(lane);
+    },
+  );
+});
+
+test.each([
+  [
+    "Copilot's pull request with a deploy comment",
+    'ai',
+    () => github.addThread({ author: agents.copilot }).addComment(bots.vercel),
+  ],
+  [
+    "Copilot's review request",
+    'ai',
+    () => github.addThread({ author: agents.copilot }).requestReview(agents.copilot),
+  ],
+  ['an agent session', 'ai', () => github.addThread({ type: 'AgentSessionThread' })],
+  [
+    "Dependabot's review request",
+    'bots',
+    () => github.addThread({ author: bots.dependabot }).requestReview(bots.dependabot),
+  ],
+  ["a bot's mention", 'bots', () => github.addThread().addComment(bots.stale, '@sam-dev ping')],
+  [
+    "a bot comment after another team's review request",
+    'bots',
+    () => addBotComments(github.addThread().requestReview(mara, 'otherTeam')),
+  ],
+  [
+    'a failed CI run',
+    'bots',
+    () => github.addThread({ type: 'CheckSuite', reason: 'ci_activity' }),
+  ],
+  [
+    'a security alert',
+    'bots',
+    () => github.addThread({ type: 'RepositoryDependabotAlertsThread' }),
+  ],
+  ["an app's release", 'bots', () => github.addThread({ type: 'Release', author: bots.actions })],
+  [
+    "a bot's commit comment",
+    'bots',
+    () => github.addThread({ type: 'Commit' }).addComment(bots.vercel),
+  ],
+  [
+    "a human's comment on Dependabot's pull request",
+    'humans',
+    () => github.addThread({ author: bots.dependabot }).addComment(mara),
+  ],
+  ['an invitation', 'humans', () => github.addThread({ type: 'RepositoryInvitation' })],
+])('puts %s in the lane %s', async (_name, lane, createThread) => {
+  const thread = createThread();
+
+  await launchConnected();
+
+  expect(getNotification(thread).lane).toBe(lane);
+});
+
+test("credits a Snyk pull request under a person's login to the bot snyk", async () => {
+  const thread = github
+    .addThread({
+      title: '[Snyk] Fix for 2 vulnerabilities',
+      headBranch: 'snyk-fix-1',
+      author: mara,
+    })
+    .requestReview(mara);
+
+  await launchConnected();
+
+  expect(getNotification(thread)).toMatchObject({ lane: 'bots', actorLogin: 'snyk' });
+});
