@@ -5,7 +5,7 @@ import { actorListsSlice } from './settings/actorListsSlice';
 import { settingsSlice } from './settings/settingsSlice';
 import { syncSlice } from './sync/syncSlice';
 import { threadsSlice } from './threads/threadsSlice';
-import { toastSlice } from './toastSlice';
+import { toastSlice } from './toast/toastSlice';
 
 export const rootReducer = combineSlices(
   actorListsSlice,

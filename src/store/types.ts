@@ -12,6 +12,8 @@ export interface Runtime {
   session: SyncSession | null;
   /** Shared by every caller of `launchApp`. */
   launch: Promise<void> | null;
+  /** The action of the current toast's Undo button. */
+  undo?: AppThunk<unknown>;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, Runtime, UnknownAction>;

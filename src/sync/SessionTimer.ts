@@ -5,16 +5,16 @@ import type { SyncContext } from './SyncContext';
 export class SessionTimer {
   private cancelTimeout: Unsubscribe | undefined;
 
-  constructor(private readonly context: Pick<SyncContext, 'clock' | 'signal'>) {
-    context.signal.addEventListener('abort', () => this.cancel());
-  }
+  constructor(private readonly context: Pick<SyncContext, 'clock' | 'signal'>) {}
 
   /** Replaces the pending timeout. */
   start(callback: () => void, delayMs: number): void {
     this.cancel();
-    if (!this.context.signal.aborted) {
-      this.cancelTimeout = this.context.clock.startTimer(callback, delayMs);
-    }
+    this.cancelTimeout = this.context.clock.startTimer(() => {
+      if (!this.context.signal.aborted) {
+        callback();
+      }
+    }, delayMs);
   }
 
   cancel(): void {

@@ -8,8 +8,11 @@ import type { SyncContext } from './SyncContext';
 import { syncNotifications, type SyncMode } from './syncNotifications';
 import { getPollDelayMs, getRateLimitDelayMs, isFullSyncDue } from './syncTiming';
 
-/** `foreground` covers launch, return to the foreground and return of the network. */
-export type SyncTrigger = 'foreground' | 'interval' | 'manual';
+/**
+ * `foreground` covers launch, return to the foreground and return of the network. `manual` and
+ * `queue` follow a user's action, so the poll interval does not delay them.
+ */
+export type SyncTrigger = 'foreground' | 'interval' | 'manual' | 'queue';
 
 /** The only owner of polling. It runs one sync at a time, within GitHub's poll and rate limits. */
 export class SyncScheduler {
@@ -19,6 +22,7 @@ export class SyncScheduler {
   constructor(
     private readonly context: SyncContext,
     private syncIntervalMin: number,
+    private readonly onSynced: (trigger: SyncTrigger) => void,
   ) {
     this.timer = new SessionTimer(context);
   }
@@ -36,6 +40,10 @@ export class SyncScheduler {
         return false;
       }
     });
+  }
+
+  isSyncing(): boolean {
+    return this.mutex.isLocked();
   }
 
   setSyncInterval(syncIntervalMin: number): void {
@@ -62,6 +70,9 @@ export class SyncScheduler {
       this.scheduleSync('foreground', rateLimitDelayMs);
     } else {
       this.scheduleIntervalSync();
+    }
+    if (isStored) {
+      this.onSynced(trigger);
     }
     return isStored;
   }
@@ -98,7 +109,8 @@ export class SyncScheduler {
 }
 
 function getRequiredDelayMs(trigger: SyncTrigger, syncState: SyncState, now: number): number {
-  const pollDelayMs = trigger === 'manual' ? 0 : getPollDelayMs(syncState, now);
+  const pollDelayMs =
+    trigger === 'manual' || trigger === 'queue' ? 0 : getPollDelayMs(syncState, now);
   return Math.max(pollDelayMs, getRateLimitDelayMs(syncState, now));
 }
 

@@ -6,7 +6,7 @@ import type { SubjectResult } from '../services/github/enrichment/fetchSubjects'
 import { RateLimitError, type GitHubError } from '../services/github/GitHubError';
 import { createThread, mergeListedThread } from '../triage/mergeListedThread';
 import type { EnrichmentStatus, ListedThread, Thread } from '../types/thread';
-import { saveThreadUpdates, type ThreadUpdate } from './saveThreadUpdates';
+import { saveFetchedThreads, type FetchedThread } from './saveFetchedThreads';
 import type { SyncContext } from './SyncContext';
 import { ThreadEnricher } from './ThreadEnricher';
 import { waitForAll } from './waitForAll';
@@ -36,7 +36,7 @@ export class ThreadImporter {
       addedThreads.map(thread => thread.id),
     );
     const changedThreads: Thread[] = [];
-    const unchangedUpdates: ThreadUpdate[] = [];
+    const unchangedThreads: FetchedThread[] = [];
     for (const listed of addedThreads) {
       const stored = storedThreads.get(listed.id);
       if (!stored) {
@@ -44,12 +44,12 @@ export class ThreadImporter {
       } else if (this.needsEnrichment(stored, listed)) {
         changedThreads.push(mergeListedThread(stored, listed));
       } else {
-        unchangedUpdates.push({ thread: stored, listed });
+        unchangedThreads.push({ thread: stored, listed });
       }
     }
     await waitForAll([
       this.enricher.enrichThreads(changedThreads),
-      this.saveUpdates(unchangedUpdates),
+      this.saveThreads(unchangedThreads),
     ]);
   }
 
@@ -79,7 +79,7 @@ export class ThreadImporter {
 
   private saveResults(results: SubjectResult[]): Promise<void> {
     this.enrichmentErrors.push(...results.flatMap(result => result.error ?? []));
-    return this.saveUpdates(
+    return this.saveThreads(
       results.map(enrichment => ({
         thread: enrichment.thread,
         listed: this.listedThreads.get(enrichment.thread.id),
@@ -88,11 +88,11 @@ export class ThreadImporter {
     );
   }
 
-  private async saveUpdates(updates: ThreadUpdate[]): Promise<void> {
-    await saveThreadUpdates(this.context, updates);
-    updates
-      .filter(update => update.listed)
-      .forEach(update => this.savedThreadIds.add(update.thread.id));
+  private async saveThreads(fetchedThreads: FetchedThread[]): Promise<void> {
+    await saveFetchedThreads(this.context, fetchedThreads);
+    fetchedThreads
+      .filter(fetched => fetched.listed)
+      .forEach(fetched => this.savedThreadIds.add(fetched.thread.id));
     this.reportProgress();
   }
 

@@ -1,11 +1,8 @@
-import {
-  readThreadIdsNotDoneRemotely,
-  readThreadsById,
-  writeThreads,
-} from '../services/database/threadRepository';
+import { readThreadIdsNotDoneRemotely } from '../services/database/threadRepository';
 import { fetchNotificationPage } from '../services/github/fetchNotificationPage';
 import { completeListing, type Listing } from './listNotifications';
 import type { SyncContext } from './SyncContext';
+import { updateThreads } from './updateThreads';
 
 /** Marks the stored threads that the unconditional `listing` omits as done on GitHub. */
 export async function adoptRemoteDone(context: SyncContext, listing: Listing): Promise<void> {
@@ -23,16 +20,13 @@ export async function adoptRemoteDone(context: SyncContext, listing: Listing): P
     absentIds = findAbsentIds(absentIds, secondListing);
   }
 
-  const doneThreads = await database.runTransaction(async transaction => {
-    const storedThreads = await readThreadsById(transaction, absentIds);
-    const threads = Array.from(storedThreads.values(), thread => ({
-      ...thread,
-      doneRemotely: true,
-    }));
-    await writeThreads(transaction, threads);
-    return threads;
-  });
-  context.listener.onThreadsSaved(doneThreads);
+  await updateThreads(
+    context,
+    absentIds.map(threadId => ({
+      threadId,
+      applyTo: thread => ({ ...thread, doneRemotely: true }),
+    })),
+  );
 }
 
 function findAbsentIds(threadIds: string[], listing: Listing): string[] {

@@ -1,14 +1,21 @@
 import { throwIfCanceled } from '../services/cancellation';
 import { createGitHubClient } from '../services/github/createGitHubClient';
+import { applyManualChange } from '../triage/manualChanges';
 import type { Services } from '../types/services';
 import type { Database } from '../types/services/database';
+import type { ManualChange } from '../types/toggle';
+import { MutationSender } from './queue/MutationSender';
+import { SnoozeMonitor } from './SnoozeMonitor';
 import type { SyncContext, SyncListener } from './SyncContext';
 import { SyncScheduler } from './SyncScheduler';
+import { updateThreads } from './updateThreads';
 
 /** Everything that runs on behalf of the connected account. It does not depend on React. */
 export interface SyncSession {
   context: SyncContext;
   scheduler: SyncScheduler;
+  /** Resolves once `changes` and their queue rows are stored. GitHub follows later. */
+  saveManualChanges(changes: ManualChange[]): Promise<void>;
   /** Cancels all requests and timers. A response that arrives later writes nothing. */
   stop(): void;
 }
@@ -36,19 +43,39 @@ export function createSyncSession(
     signal,
     viewerLogin,
   };
-  const scheduler = new SyncScheduler(context, syncIntervalMin);
+  const scheduler = new SyncScheduler(context, syncIntervalMin, trigger => {
+    // GitHub is reachable, so a queue in backoff can resume, unless it made this sync itself.
+    if (trigger !== 'queue') {
+      void mutationSender.drainQueue();
+    }
+  });
+  const mutationSender = new MutationSender(context, scheduler);
+  const snoozeMonitor = new SnoozeMonitor(context);
 
-  const syncIfActive = (): void => {
+  function resumeWork(): void {
+    void snoozeMonitor.checkSnoozes();
     if (appState.getStatus() === 'active' && network.isOnline()) {
       void scheduler.requestSync('foreground');
     }
-  };
-  const subscriptions = [appState.subscribe(syncIfActive), network.subscribe(syncIfActive)];
-  syncIfActive();
+    void mutationSender.drainQueue();
+  }
+  const subscriptions = [appState.subscribe(resumeWork), network.subscribe(resumeWork)];
+  resumeWork();
 
   return {
     context,
     scheduler,
+    async saveManualChanges(changes) {
+      await updateThreads(
+        context,
+        changes.map(change => ({
+          threadId: change.threadId,
+          applyTo: thread => applyManualChange(thread, change),
+        })),
+      );
+      void snoozeMonitor.checkSnoozes();
+      void mutationSender.drainQueue();
+    },
     stop() {
       abortController.abort();
       subscriptions.forEach(unsubscribe => unsubscribe());

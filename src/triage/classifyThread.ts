@@ -15,5 +15,6 @@ export function classifyThread(thread: Thread, actorLists: ActorLists): Notifica
     read: isRead(thread),
     muted: thread.manualMuted === true,
     archived: isArchivedByUser(thread),
+    collapsed: false,
   };
 }

@@ -10,6 +10,9 @@ export function isArchivedByUser(thread: Thread): boolean {
 }
 
 /** `updatedAt` alone also advances on a muted thread and after the viewer's own comment. */
-export function hasNewActivity(previous: ListedThread, current: ListedThread): boolean {
+export function hasNewActivity(
+  previous: Pick<ListedThread, 'updatedAt'>,
+  current: ListedThread,
+): boolean {
   return current.updatedAt > previous.updatedAt && current.unreadRemote;
 }

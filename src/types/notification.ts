@@ -22,4 +22,5 @@ export interface Notification extends Thread, ActorResolution {
   read: boolean;
   muted: boolean;
   archived: boolean;
+  collapsed: boolean;
 }

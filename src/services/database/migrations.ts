@@ -8,6 +8,8 @@ export const MIGRATIONS: string[][] = [
     'CREATE TABLE actor_lists (id INTEGER PRIMARY KEY CHECK (id = 1), json TEXT NOT NULL)',
     'CREATE TABLE notifications (id TEXT PRIMARY KEY, json TEXT NOT NULL)',
     "CREATE INDEX notifications_by_enrichment ON notifications (json ->> 'enrichmentStatus')",
+    "CREATE INDEX notifications_by_snooze ON notifications (json ->> 'snoozedUntil')",
+    'CREATE TABLE mutation_queue (id INTEGER PRIMARY KEY AUTOINCREMENT, json TEXT NOT NULL)',
   ],
 ];
 

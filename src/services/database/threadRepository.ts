@@ -45,6 +45,17 @@ export async function readThreadIdsNotDoneRemotely(executor: SqlExecutor): Promi
   return rows.map(row => String(row.id));
 }
 
+/** Earliest first. */
+export async function readSnoozeTimes(
+  executor: SqlExecutor,
+): Promise<{ threadId: string; snoozedUntil: number }[]> {
+  const rows = await executor.execute(
+    `SELECT id, json ->> 'snoozedUntil' AS snoozedUntil FROM notifications
+     WHERE snoozedUntil > 0 ORDER BY snoozedUntil`,
+  );
+  return rows.map(row => ({ threadId: String(row.id), snoozedUntil: Number(row.snoozedUntil) }));
+}
+
 export async function writeThreads(executor: SqlExecutor, threads: Thread[]): Promise<void> {
   await executor.execute(
     "INSERT OR REPLACE INTO notifications (id, json) SELECT value ->> 'id', value FROM json_each(?)",

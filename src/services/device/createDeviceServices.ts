@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import axios from 'axios';
 import { Linking } from 'react-native';
+import { trigger as triggerHapticFeedback } from 'react-native-haptic-feedback';
 import type { Services } from '../../types/services';
 import { createSettingsStore } from '../createSettingsStore';
 import { createDatabase } from '../database/createDatabase';
@@ -25,6 +26,7 @@ export function createDeviceServices(): Services {
       apiUrl: 'https://api.github.com',
       clientId: process.env.EXPO_PUBLIC_GITHUB_CLIENT_ID?.trim() || null,
     },
+    haptics: { playToggleFeedback: () => triggerHapticFeedback('impactLight') },
     httpClient: axios.create({ timeout: REQUEST_TIMEOUT_MS, headers: { 'User-Agent': 'Trilane' } }),
     links: { openUrl: url => Linking.openURL(url) },
     network: createNetworkMonitor(),

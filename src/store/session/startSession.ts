@@ -1,11 +1,12 @@
 import { readActorLists } from '../../services/database/actorListRepository';
+import { readQueueSummary } from '../../services/database/mutationRepository';
 import { readSyncState } from '../../services/database/syncStateRepository';
 import { readAllThreads } from '../../services/database/threadRepository';
 import { createSyncSession } from '../../sync/createSyncSession';
 import type { Account } from '../../types/account';
 import { actorListsChanged } from '../settings/actorListsSlice';
 import { createSyncListener } from '../sync/createSyncListener';
-import { syncStateChanged } from '../sync/syncSlice';
+import { pendingCountChanged, syncStateChanged } from '../sync/syncSlice';
 import { threadsLoaded } from '../threads/threadsSlice';
 import type { AppThunk } from '../types';
 import { sessionStarted } from './sessionSlice';
@@ -16,6 +17,7 @@ export function startSession(account: Account): AppThunk {
     const { database } = runtime.services;
     dispatch(actorListsChanged(await readActorLists(database)));
     dispatch(syncStateChanged(await readSyncState(database)));
+    dispatch(pendingCountChanged((await readQueueSummary(database)).count));
     dispatch(threadsLoaded(await readAllThreads(database)));
     dispatch(sessionStarted(account));
     runtime.session = createSyncSession(runtime.services, {

@@ -4,6 +4,7 @@ import type {
   AppStateMonitor,
   ClipboardWriter,
   Clock,
+  Haptics,
   LinkOpener,
   NetworkMonitor,
 } from './platform';
@@ -24,6 +25,7 @@ export interface Services {
   clock: Clock;
   database: Database;
   githubConfig: GitHubConfig;
+  haptics: Haptics;
   httpClient: AxiosInstance;
   links: LinkOpener;
   network: NetworkMonitor;

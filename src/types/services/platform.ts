@@ -24,6 +24,10 @@ export interface ClipboardWriter {
   copyText(text: string): void;
 }
 
+export interface Haptics {
+  playToggleFeedback(): void;
+}
+
 export interface LinkOpener {
   openUrl(url: string): Promise<void>;
 }

@@ -1,6 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export type Toast = { kind: 'error'; error: 'linkFailed' | 'saveFailed' };
+export interface Toast {
+  kind: 'success' | 'error' | 'archive' | 'mute' | 'snooze' | 'delete';
+  message: string;
+  canUndo: boolean;
+}
 
 const initialState: { current: Toast | null } = { current: null };
 

@@ -1,0 +1,27 @@
+import type { Mutation, MutationKind } from '../../types/toggle';
+import type { GitHubClient } from './createGitHubClient';
+import { isFailure } from './GitHubError';
+import type { ApiRequest } from './sendApiRequest';
+
+export async function sendMutation(
+  client: GitHubClient,
+  { threadId, kind }: Mutation,
+): Promise<void> {
+  const url = `/notifications/threads/${encodeURIComponent(threadId)}`;
+  const requests: Record<MutationKind, ApiRequest> = {
+    read: { method: 'PATCH', url },
+    archive: { method: 'DELETE', url },
+    mute: { method: 'PUT', url: `${url}/subscription`, data: { ignored: true } },
+    // Deleting the subscription would unsubscribe the viewer.
+    unmute: { method: 'PUT', url: `${url}/subscription`, data: { ignored: false } },
+  };
+  try {
+    await client.sendRequest(requests[kind]);
+  } catch (error) {
+    // A thread that no longer exists is as read and as done as it can be.
+    const isSatisfied = isFailure(error, 'notFound') && (kind === 'read' || kind === 'archive');
+    if (!isSatisfied) {
+      throw error;
+    }
+  }
+}

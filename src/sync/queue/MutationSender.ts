@@ -1,0 +1,142 @@
+import { Mutex } from 'async-mutex';
+import {
+  markMutationAttempted,
+  readFirstMutation,
+  readQueueSummary,
+} from '../../services/database/mutationRepository';
+import { readSyncState } from '../../services/database/syncStateRepository';
+import { isFailure } from '../../services/github/GitHubError';
+import { sendMutation } from '../../services/github/sendMutation';
+import type { SyncState } from '../../types/sync';
+import type { Mutation } from '../../types/toggle';
+import { describeFailure } from '../describeFailure';
+import { saveSyncState } from '../saveSyncState';
+import { SessionTimer } from '../SessionTimer';
+import type { SyncContext } from '../SyncContext';
+import type { SyncScheduler } from '../SyncScheduler';
+import { getPollDelayMs, getRateLimitDelayMs, getRemainingMs } from '../syncTiming';
+import { settleMutation } from './settleMutation';
+
+export const UNDO_WINDOW_MS = 5000;
+
+/** GitHub's documented pace for consecutive writes. */
+const WRITE_INTERVAL_MS = 1000;
+const MAX_SERVER_ERROR_RETRIES = 2;
+const INITIAL_BACKOFF_MS = 5000;
+const MAX_BACKOFF_MS = 5 * 60_000;
+
+/** Sends the persistent queue to GitHub in order, with one request in flight. */
+export class MutationSender {
+  private readonly mutex = new Mutex();
+  private readonly timer: SessionTimer;
+  /** Mutations up to this ID were queued before the start of the latest listing. */
+  private verifiedMutationId = 0;
+  private lastWriteAt: number | null = null;
+  private serverErrors = { mutationId: 0, count: 0 };
+  private backoffMs = INITIAL_BACKOFF_MS;
+
+  constructor(
+    private readonly context: SyncContext,
+    private readonly scheduler: SyncScheduler,
+  ) {
+    this.timer = new SessionTimer(context);
+  }
+
+  /** Sends the mutations that are due, and starts a timer for the next one. Never rejects. */
+  drainQueue(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      this.timer.cancel();
+      let delayMs: number | null = 0;
+      while (delayMs === 0) {
+        delayMs = await this.processFirstMutation().catch(() => this.startBackoff());
+      }
+      if (delayMs !== null) {
+        this.timer.start(() => this.drainQueue(), delayMs);
+      }
+    });
+  }
+
+  /** Resolves with the delay before the next step, or null when only an event can resume the queue. */
+  private async processFirstMutation(): Promise<number | null> {
+    const { clock, database, network } = this.context;
+    const mutation = await readFirstMutation(database);
+    if (!mutation || !network.isOnline()) {
+      this.verifiedMutationId = 0;
+      return null;
+    }
+    const syncState = await readSyncState(database);
+    const delayMs = this.getRequiredDelayMs(mutation, syncState);
+    if (delayMs > 0) {
+      return delayMs;
+    }
+    const isListingCurrent =
+      !this.scheduler.isSyncing() && getPollDelayMs(syncState, clock.getTime()) > 0;
+    return mutation.id <= this.verifiedMutationId && isListingCurrent
+      ? this.attemptMutation(mutation)
+      : this.verifyQueue();
+  }
+
+  private getRequiredDelayMs({ kind, queuedAt }: Mutation, syncState: SyncState): number {
+    const now = this.context.clock.getTime();
+    const canBeUndone = kind === 'archive' && this.context.appState.getStatus() !== 'background';
+    return Math.max(
+      getRateLimitDelayMs(syncState, now),
+      getRemainingMs(this.lastWriteAt, WRITE_INTERVAL_MS, now),
+      canBeUndone ? getRemainingMs(queuedAt, UNDO_WINDOW_MS, now) : 0,
+    );
+  }
+
+  /**
+   * GitHub has no conditional write, so a read or an archive would also dismiss activity that came
+   * after the last sync. A sync first cancels the mutations of such threads.
+   */
+  private async verifyQueue(): Promise<number> {
+    const { lastId } = await readQueueSummary(this.context.database);
+    if (!(await this.scheduler.requestSync('queue'))) {
+      return this.startBackoff();
+    }
+    this.verifiedMutationId = lastId;
+    return 0;
+  }
+
+  private async attemptMutation(mutation: Mutation): Promise<number> {
+    const { clock, database, github } = this.context;
+    if (!(await markMutationAttempted(database, mutation.id))) {
+      return 0;
+    }
+    this.lastWriteAt = clock.getTime();
+    try {
+      await sendMutation(github, mutation);
+    } catch (error) {
+      return this.handleFailure(mutation, error);
+    }
+    this.backoffMs = INITIAL_BACKOFF_MS;
+    await settleMutation(this.context, mutation, 'accepted');
+    return 0;
+  }
+
+  private async handleFailure(mutation: Mutation, error: unknown): Promise<number> {
+    if (isFailure(error, 'server') && this.countServerError(mutation) <= MAX_SERVER_ERROR_RETRIES) {
+      return WRITE_INTERVAL_MS;
+    }
+    if (isFailure(error, 'server', 'forbidden', 'notFound', 'rejected')) {
+      await settleMutation(this.context, mutation, 'refused');
+      return 0;
+    }
+    await saveSyncState(this.context, describeFailure(error, this.context.clock.getTime()));
+    return this.startBackoff();
+  }
+
+  private countServerError({ id }: Mutation): number {
+    const previousCount = this.serverErrors.mutationId === id ? this.serverErrors.count : 0;
+    this.serverErrors = { mutationId: id, count: previousCount + 1 };
+    return this.serverErrors.count;
+  }
+
+  private startBackoff(): number {
+    const delayMs = this.backoffMs;
+    this.backoffMs = Math.min(delayMs * 2, MAX_BACKOFF_MS);
+    this.verifiedMutationId = 0;
+    return delayMs;
+  }
+}

@@ -1,0 +1,60 @@
+import { hasNewActivity } from '../../triage/threadState';
+import type { Thread } from '../../types/thread';
+import type { Mutation, MutationKind } from '../../types/toggle';
+
+export const MANUAL_FIELD_BY_KIND = {
+  read: 'manualRead',
+  archive: 'manualArchived',
+  mute: 'manualMuted',
+  unmute: 'manualMuted',
+} as const;
+
+export interface MutationPlan {
+  thread: Thread;
+  addedKinds: MutationKind[];
+  canceledMutations: Mutation[];
+}
+
+/**
+ * Derives the queue's changes from a thread's change, whether a toggle, an undo or a sync made it.
+ * `queuedMutations` are those of this thread.
+ */
+export function planMutations(
+  previous: Thread,
+  current: Thread,
+  queuedMutations: Mutation[],
+): MutationPlan {
+  const plan: MutationPlan = { thread: current, addedKinds: [], canceledMutations: [] };
+  const findQueued = (kind: MutationKind): Mutation | undefined =>
+    queuedMutations.findLast(mutation => mutation.kind === kind);
+  const isNewActivity = hasNewActivity(previous, current);
+
+  const queuedRead = findQueued('read');
+  if (queuedRead && isNewActivity) {
+    plan.canceledMutations.push(queuedRead);
+  } else if (!queuedRead && current.manualRead && !previous.manualRead && current.unreadRemote) {
+    plan.addedKinds.push('read');
+  }
+
+  if (current.manualArchived && !previous.manualArchived) {
+    plan.addedKinds.push('archive');
+  } else if (previous.manualArchived && !current.manualArchived) {
+    const queuedArchive = findQueued('archive');
+    if (queuedArchive) {
+      plan.canceledMutations.push(queuedArchive);
+    }
+    // New activity restores a thread whose archive had completed, but one in flight can land after it.
+    const mayBeDoneRemotely = queuedArchive ? queuedArchive.isAttempted : !isNewActivity;
+    plan.thread = { ...current, ignoresRemoteDone: current.ignoresRemoteDone || mayBeDoneRemotely };
+  }
+
+  if (Boolean(current.manualMuted) !== Boolean(previous.manualMuted)) {
+    const queuedOpposite = findQueued(current.manualMuted ? 'unmute' : 'mute');
+    if (queuedOpposite && !queuedOpposite.isAttempted) {
+      plan.canceledMutations.push(queuedOpposite);
+    } else {
+      plan.addedKinds.push(current.manualMuted ? 'mute' : 'unmute');
+    }
+  }
+  return plan;
+}

@@ -1,0 +1,59 @@
+import { deleteMutations, readThreadMutations } from '../../services/database/mutationRepository';
+import { readThreadsById, writeThreads } from '../../services/database/threadRepository';
+import type { Thread } from '../../types/thread';
+import type { Mutation, MutationKind } from '../../types/toggle';
+import type { SyncContext } from '../SyncContext';
+import { commitThreads } from '../updateThreads';
+import { MANUAL_FIELD_BY_KIND } from './planMutations';
+
+const REMOTE_STATE_BY_KIND: Record<MutationKind, Partial<Thread>> = {
+  read: { unreadRemote: false },
+  archive: { doneRemotely: true },
+  mute: {},
+  unmute: {},
+};
+
+/** Removes `mutation` from the queue. A refusal also reverts its field and is reported. */
+export async function settleMutation(
+  context: SyncContext,
+  mutation: Mutation,
+  outcome: 'accepted' | 'refused',
+): Promise<void> {
+  const { id, kind, threadId } = mutation;
+  const field = MANUAL_FIELD_BY_KIND[kind];
+  let revertedThread: Thread | undefined;
+
+  await commitThreads(context, async transaction => {
+    const threadMutations = await readThreadMutations(transaction, [threadId]);
+    if (!threadMutations.some(queued => queued.id === id)) {
+      // An undo or new activity canceled it in flight, and has set the thread's state.
+      return [];
+    }
+    // A later mutation of the same field is the opposite one, which a refusal makes unnecessary.
+    await deleteMutations(
+      transaction,
+      outcome === 'accepted'
+        ? [mutation]
+        : threadMutations.filter(queued => MANUAL_FIELD_BY_KIND[queued.kind] === field),
+    );
+
+    const stored = (await readThreadsById(transaction, [threadId])).get(threadId);
+    if (!stored) {
+      return [];
+    }
+    const isToggleCurrent = Boolean(stored[field]) === (kind !== 'unmute');
+    if (outcome === 'refused' && isToggleCurrent) {
+      revertedThread = { ...stored, [field]: mutation.previousValue };
+    }
+    const thread =
+      outcome === 'accepted'
+        ? { ...stored, ...REMOTE_STATE_BY_KIND[kind] }
+        : (revertedThread ?? stored);
+    await writeThreads(transaction, [thread]);
+    return [thread];
+  });
+
+  if (revertedThread) {
+    context.listener.onMutationReverted(kind, revertedThread);
+  }
+}

@@ -1,0 +1,51 @@
+import { readActorLists } from '../services/database/actorListRepository';
+import type { SubjectResult } from '../services/github/enrichment/fetchSubjects';
+import { findNewHumanRequest } from '../triage/findNewHumanRequest';
+import { endMuteAndSnooze } from '../triage/manualChanges';
+import { mergeListedThread } from '../triage/mergeListedThread';
+import { summarizeSubject } from '../triage/summarizeSubject';
+import type { ListedThread, Thread } from '../types/thread';
+import type { SyncContext } from './SyncContext';
+import { updateThreads } from './updateThreads';
+
+export interface FetchedThread {
+  /** Inserted when the database has no thread with its ID. */
+  thread: Thread;
+  /** Absent when an earlier enrichment is retried. */
+  listed?: ListedThread;
+  /** Absent when the subject did not change. */
+  enrichment?: SubjectResult;
+}
+
+export async function saveFetchedThreads(
+  context: SyncContext,
+  fetchedThreads: FetchedThread[],
+): Promise<void> {
+  const actorLists = await readActorLists(context.database);
+
+  function applyFetchedThread(stored: Thread, { listed, enrichment }: FetchedThread): Thread {
+    const merged = listed ? mergeListedThread(stored, listed) : stored;
+    if (!enrichment) {
+      return merged;
+    }
+    const { status, snapshot } = enrichment;
+    const enriched: Thread = {
+      ...merged,
+      fetchedAt: context.clock.getTime(),
+      enrichmentStatus: status,
+      details: snapshot ? summarizeSubject(merged, snapshot, context.viewerLogin) : merged.details,
+    };
+    return findNewHumanRequest(stored, enriched, actorLists)
+      ? endMuteAndSnooze(enriched)
+      : enriched;
+  }
+
+  await updateThreads(
+    context,
+    fetchedThreads.map(fetched => ({
+      threadId: fetched.thread.id,
+      initialThread: fetched.thread,
+      applyTo: stored => applyFetchedThread(stored, fetched),
+    })),
+  );
+}
