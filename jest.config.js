@@ -1,5 +1,8 @@
 const expoPreset = require('jest-expo/jest-preset');
 
+// A zone with daylight saving, which the workers inherit.
+process.env.TZ = 'America/New_York';
+
 // Packages that publish JSX or only ES modules.
 const TRANSFORMED_PACKAGES = [
   'react-native',

@@ -30,6 +30,24 @@ export async function connectAccount(page: Page): Promise<void> {
   await page.getByRole('tab', { name: /^Humans/ }).waitFor();
 }
 
+/** Drags the row that contains `title` horizontally with the mouse. */
+export async function swipeRow(page: Page, title: string, distance: number): Promise<void> {
+  const box = await page.getByText(title).first().boundingBox();
+  if (!box) {
+    throw new Error(`No visible row contains title="${title}".`);
+  }
+  const startX = box.x + (distance < 0 ? box.width - 20 : 20);
+  await page.mouse.move(startX, box.y + 10);
+  await page.mouse.down();
+  await page.mouse.move(startX + distance, box.y + 12, { steps: 12 });
+  await page.mouse.up();
+}
+
+export async function selectFilter(page: Page, filterName: string): Promise<void> {
+  await getButton(page, /^Filter: /).click();
+  await page.getByRole('radio', { name: filterName }).click();
+}
+
 export async function selectLane(page: Page, laneName: string): Promise<void> {
   await page.getByRole('tab', { name: new RegExp(`^${laneName}`) }).click();
 }

@@ -41,6 +41,15 @@ export class FakeGitHub implements ThreadEnvironment {
     return `${this.webUrl}/api`;
   }
 
+  reset(): void {
+    this.threads = [];
+    this.hasPartialSsoResults = false;
+    this.lastTimestamp = 0;
+    this.authorization.revokeAllTokens();
+    this.traffic.clearFaults();
+    this.traffic.requests = [];
+  }
+
   getTime(): number {
     return Math.max(this.clock.getTime(), this.lastTimestamp);
   }

@@ -1,12 +1,13 @@
 import type { IncomingHttpHeaders } from 'node:http';
 
-/** A number is an HTTP status with a JSON error body. */
+/** A number is an HTTP status with a JSON error body. Only `lostResponse` applies the request. */
 export type FaultKind =
   | number
   | 'rateLimit'
   | 'secondaryRateLimit'
   | 'timeout'
   | 'connectionReset'
+  | 'lostResponse'
   | 'captivePortal'
   | 'truncatedJson';
 

@@ -27,7 +27,7 @@ function findScenarios(namePattern: RegExp): [string, Scenario][] {
 
 async function captureScreenshots(namePattern: RegExp): Promise<void> {
   const browser = await launchChromium();
-  const server = await startPreviewServer(0);
+  const server = await startPreviewServer();
   for (const [name, runScenario] of findScenarios(namePattern)) {
     const reportFailure = (cause: unknown): void => {
       console.error(`${name}:`, cause);

@@ -23,11 +23,8 @@ export class PreviewGitHub {
     const { github } = this;
     this.serverId = randomUUID();
     this.activityCount = 0;
-    github.threads = [];
-    github.hasPartialSsoResults = false;
-    github.authorization.revokeAllTokens();
-    github.traffic.clearFaults();
-    github.traffic.requests = [];
+    this.clockOffsetMs = 0;
+    github.reset();
     github.traffic.latencyMs = PREVIEW_LATENCY_MS;
     seedInbox(github);
   }

@@ -8,7 +8,7 @@ for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
 }
 
 console.log('Building the preview. The first build takes about a minute.');
-startPreviewServer(Number(process.env.PORT ?? DEFAULT_PORT)).then(
+startPreviewServer({ port: Number(process.env.PORT ?? DEFAULT_PORT), watchesFiles: true }).then(
   ({ url }) => console.log(`Trilane is running at ${url}`),
   (error: unknown) => {
     console.error(error);

@@ -14,7 +14,7 @@ export interface Bundler {
 }
 
 /** Starts Metro on a free port, and resolves once it has built the preview's bundle. */
-export async function startBundler(): Promise<Bundler> {
+export async function startBundler(watchesFiles: boolean): Promise<Bundler> {
   const port = await findFreePort();
   const url = `http://localhost:${port}`;
   const bundlerProcess = spawn(
@@ -25,6 +25,7 @@ export async function startBundler(): Promise<Bundler> {
       env: {
         ...process.env,
         NODE_ENV: 'development',
+        CI: String(!watchesFiles),
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         EXPO_UNSTABLE_HEADLESS: '1',

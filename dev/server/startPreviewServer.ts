@@ -15,10 +15,19 @@ export interface PreviewServer {
   stop(): void;
 }
 
-/** Serves the page, the bundle and the fake GitHub from one loopback origin. Port 0 selects a free port. */
-export async function startPreviewServer(port: number): Promise<PreviewServer> {
+interface PreviewOptions {
+  /** 0 selects a free port. */
+  port?: number;
+  watchesFiles?: boolean;
+}
+
+/** Serves the page, the bundle and the fake GitHub from one loopback origin. */
+export async function startPreviewServer({
+  port = 0,
+  watchesFiles = false,
+}: PreviewOptions = {}): Promise<PreviewServer> {
   const previewGitHub = new PreviewGitHub();
-  const bundler = await startBundler();
+  const bundler = await startBundler(watchesFiles);
   const application = express()
     .use('/github', createFakeGitHubApplication(previewGitHub.github))
     .use('/control', previewGitHub.createControlRoutes())

@@ -27,6 +27,7 @@ export class FakeDevice {
   readonly githubConfig: GitHubConfig;
   readonly openedUrls: string[] = [];
   clipboardText = '';
+  hapticFeedbackCount = 0;
   isDiskFull = false;
   requestTimeoutMs = 20_000;
 
@@ -58,6 +59,7 @@ export class FakeDevice {
             : connection.execute(sql, parameters),
       }),
       githubConfig: this.githubConfig,
+      haptics: { playToggleFeedback: () => (this.hapticFeedbackCount += 1) },
       httpClient: axios.create({
         timeout: this.requestTimeoutMs,
         proxy: false,

@@ -1,49 +1,95 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Archive from 'lucide-react-native/icons/archive';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactElement } from 'react';
+import Clock from 'lucide-react-native/icons/clock';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { useRegistrationCount } from '../hooks/useRegistrationCount';
 import { useServices } from '../hooks/useServices';
-import { toastDismissed } from '../store/toastSlice';
+import { BottomBarRegistryContext } from '../hooks/useToastClearance';
+import { toastDismissed, type Toast } from '../store/toast/toastSlice';
+import { undoToastAction } from '../store/toast/toastThunks';
+import { UNDO_WINDOW_MS } from '../sync/queue/MutationSender';
 import { cornerRadius, space, usePalette } from '../theme';
 import { Icon } from './ui/Icon';
 import { Label } from './ui/Label';
+import { TextButton } from './ui/TextButton';
 
-const TOAST_DURATION_MS = 5000;
+const ERROR_DURATION_MS = 10_000;
+const BOTTOM_BAR_CLEARANCE = 60;
 
-export function ToastHost(): ReactElement | null {
+const TOAST_ICONS: Record<Toast['kind'], LucideIcon> = {
+  success: Check,
+  error: CircleAlert,
+  archive: Archive,
+  mute: BellOff,
+  snooze: Clock,
+  delete: Trash,
+};
+
+/** Shows the current toast above `children`, and above their bottom bar if they have one. */
+export function ToastHost({ children }: { children: ReactNode }): ReactElement {
+  const toast = useAppSelector(state => state.toast.current);
+  const [bottomBarCount, registerBottomBar] = useRegistrationCount();
+  return (
+    <BottomBarRegistryContext value={registerBottomBar}>
+      {children}
+      {toast && (
+        <ToastView toast={toast} clearance={bottomBarCount > 0 ? BOTTOM_BAR_CLEARANCE : 0} />
+      )}
+    </BottomBarRegistryContext>
+  );
+}
+
+function ToastView({ toast, clearance }: { toast: Toast; clearance: number }): ReactElement {
   const { t } = useTranslation();
-  const { clock } = useServices();
+  const { appState, clock } = useServices();
   const dispatch = useAppDispatch();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const toast = useAppSelector(state => state.toast.current);
-  const message = toast && t(`errors.${toast.error}`);
+  const isError = toast.kind === 'error';
+  const appStatus = useSyncExternalStore(appState.subscribe, appState.getStatus);
+  // The queue can fail in the background, and that error waits for the user.
+  const isHeld = isError && appStatus !== 'active';
 
   useEffect(() => {
-    if (message === null) {
+    if (isHeld) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(message);
-    return clock.startTimer(() => dispatch(toastDismissed()), TOAST_DURATION_MS);
-  }, [clock, dispatch, message, toast]);
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    return clock.startTimer(
+      () => dispatch(toastDismissed()),
+      isError ? ERROR_DURATION_MS : UNDO_WINDOW_MS,
+    );
+  }, [clock, dispatch, isError, isHeld, toast]);
 
   return (
-    toast && (
-      <Animated.View
-        entering={FadeInDown}
-        exiting={FadeOut}
-        style={[
-          styles.toast,
-          { bottom: insets.bottom + space[16], backgroundColor: palette.raisedBackground },
-        ]}
-      >
-        <Icon icon={CircleAlert} color="red" />
-        <Label style={styles.message}>{message}</Label>
-      </Animated.View>
-    )
+    <Animated.View
+      entering={FadeInDown}
+      exiting={FadeOut}
+      style={[
+        styles.toast,
+        {
+          bottom: insets.bottom + clearance + space[20],
+          backgroundColor: palette.raisedBackground,
+        },
+      ]}
+    >
+      <Icon icon={TOAST_ICONS[toast.kind]} color={isError ? 'red' : 'labelPrimary'} />
+      <Label numberOfLines={4} style={styles.message}>
+        {toast.message}
+      </Label>
+      {toast.canUndo && (
+        <TextButton label={t('undo')} onPress={() => dispatch(undoToastAction())} />
+      )}
+    </Animated.View>
   );
 }
 

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
-import { toastShown } from '../store/toastSlice';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../store/toast/toastThunks';
 import { useAppDispatch } from './storeHooks';
 import { useServices } from './useServices';
 
@@ -9,12 +10,13 @@ export function isOpenableUrl(url: string): boolean {
 
 /** Opens `https`, `http` and `mailto` URLs outside the app, and shows a toast for any other. */
 export function useOpenLink(): (url: string) => void {
+  const { t } = useTranslation();
   const { links } = useServices();
   const dispatch = useAppDispatch();
   return useCallback(
     url => {
       const showFailure = (): void => {
-        dispatch(toastShown({ kind: 'error', error: 'linkFailed' }));
+        dispatch(showToast('error', t('errors.linkFailed')));
       };
       if (isOpenableUrl(url)) {
         links.openUrl(url).catch(showFailure);
@@ -22,6 +24,6 @@ export function useOpenLink(): (url: string) => void {
         showFailure();
       }
     },
-    [dispatch, links],
+    [dispatch, links, t],
   );
 }

@@ -40,9 +40,10 @@ function AppContent(): ReactElement {
       documentTitle={{ enabled: false }}
     >
       <SheetHost>
-        <AppNavigator />
+        <ToastHost>
+          <AppNavigator />
+        </ToastHost>
       </SheetHost>
-      <ToastHost />
     </NavigationContainer>
   );
 }

@@ -12,6 +12,7 @@ import { space } from '../theme';
 import type { Notification } from '../types/notification';
 
 export function InboxScreen(): ReactElement {
+  const { lane, stateFilter } = useAppSelector(state => state.inboxView);
   const [summaryThreadId, setSummaryThreadId] = useState<string | null>(null);
   const summaryNotification = useAppSelector(state => selectNotification(state, summaryThreadId));
   const openNotification = useCallback(
@@ -25,7 +26,7 @@ export function InboxScreen(): ReactElement {
         <LaneTabs />
         <SyncBanner />
       </View>
-      <NotificationList onOpen={openNotification} />
+      <NotificationList key={`${lane} ${stateFilter}`} onOpen={openNotification} />
       {summaryNotification && (
         <SummarySheet notification={summaryNotification} onClose={() => setSummaryThreadId(null)} />
       )}

@@ -1,5 +1,5 @@
 import { launchChromium } from '../../dev/browser/launchChromium';
-import { connectAccount, selectLane } from '../../dev/browser/previewActions';
+import { connectAccount, getButton, selectLane, swipeRow } from '../../dev/browser/previewActions';
 import { startPreviewServer } from '../../dev/server/startPreviewServer';
 
 // The flows share one file because they share one bundler, whose start dominates their duration.
@@ -11,7 +11,7 @@ let consoleErrors;
 
 beforeAll(async () => {
   browser = await launchChromium();
-  server = await startPreviewServer(0);
+  server = await startPreviewServer();
 }, 600_000);
 
 afterAll(async () => {
@@ -44,4 +44,33 @@ test('connects and fills all three lanes', async () => {
   await selectLane(page, 'Bots');
   await page.getByText('Redesign the billing page').waitFor();
   expect(await page.getByRole('tab', { name: /\d+ unread/ }).count()).toBe(3);
+});
+
+describe('a pointer drag', () => {
+  const TITLE = 'Date picker loses focus on Android';
+
+  function waitForMutation(method) {
+    return page.waitForResponse(response => response.request().method() === method);
+  }
+
+  function getServerThread() {
+    return server.previewGitHub.github.threads.find(thread => thread.subject.title === TITLE);
+  }
+
+  beforeEach(() => connectAccount(page));
+
+  test('to the right marks the thread read on GitHub', async () => {
+    await Promise.all([waitForMutation('PATCH'), swipeRow(page, TITLE, 140)]);
+
+    expect(getServerThread().unread).toBe(false);
+    expect(await page.getByRole('dialog').count()).toBe(0);
+  });
+
+  test('to the left reveals Archive, which marks the thread done on GitHub', async () => {
+    await swipeRow(page, TITLE, -200);
+    await Promise.all([waitForMutation('DELETE'), getButton(page, 'Archive').click()]);
+
+    expect(getServerThread().done).toBe(true);
+    expect(await page.getByText(TITLE).count()).toBe(0);
+  });
 });

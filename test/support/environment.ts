@@ -33,6 +33,15 @@ export function findRequests(matcher) {
   return github.traffic.findRequests(matcher);
 }
 
+/** The mutations that the server accepted, as `METHOD threadId`. */
+export function getAcceptedMutations() {
+  return findRequests(MUTATION_REQUEST)
+    .filter(request => request.status !== null && request.status < 400)
+    .map(request =>
+      request.line.replace('/api/notifications/threads/', '').replace('/subscription', ''),
+    );
+}
+
 export function clearRequests() {
   github.traffic.requests = [];
 }

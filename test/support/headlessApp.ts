@@ -7,7 +7,8 @@ import {
   selectNotification,
   selectNotifications,
 } from '../../src/store/threads/notificationSelectors';
-import { clock, environment, findRequests, MINUTE } from './environment';
+import { toggleThreads } from '../../src/store/threads/toggleThreads';
+import { clock, SECOND, environment, findRequests, MINUTE } from './environment';
 
 // Drives the store, sync and database without React.
 
@@ -37,6 +38,22 @@ export async function refresh() {
 export async function advanceClock(durationMs) {
   clock.advance(durationMs);
   await environment.waitUntilIdle();
+}
+
+export function startToggle(thread, name, fields = {}) {
+  return store.dispatch(toggleThreads([thread.id], { name, ...fields }));
+}
+
+export async function toggle(thread, name, fields = {}) {
+  await startToggle(thread, name, fields);
+  await environment.waitUntilIdle();
+}
+
+/** Advances the clock in steps of one second, which is the pace of the mutation queue. */
+export async function advanceSeconds(secondCount) {
+  for (let elapsedSec = 0; elapsedSec < secondCount; elapsedSec++) {
+    await advanceClock(SECOND);
+  }
 }
 
 /** Advances the clock by the default sync interval. */

@@ -1,5 +1,7 @@
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { escapeRegExp } from 'es-toolkit';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { setUpTests } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../App';
@@ -86,8 +88,38 @@ export function getRow(title) {
 }
 
 export function openRow(title) {
-  const row = getRow(title);
-  return perform(() => fireEvent.press(row));
+  const titleText = within(getRow(title)).getByText(title);
+  return perform(() => fireEvent.press(titleText));
+}
+
+export function drag(gestureTestId, translation) {
+  const event = { translationX: 0, translationY: 0, velocityX: 0, velocityY: 0, ...translation };
+  return perform(() =>
+    fireGestureHandler(getByGestureTestId(gestureTestId), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      event,
+      { ...event, state: State.END },
+    ]),
+  );
+}
+
+export function swipeRight(thread) {
+  return drag(`swipe-${thread.id}`, { translationX: 120 });
+}
+
+export function swipeLeft(thread) {
+  return drag(`swipe-${thread.id}`, { translationX: -200 });
+}
+
+export async function swipeAndPress(thread, buttonName) {
+  await swipeLeft(thread);
+  await press(buttonName);
+}
+
+export async function selectFilter(filterName) {
+  await press(/^Filter: /);
+  await press(new RegExp(`^${filterName}`), 'radio');
 }
 
 /** Answers the newest device code as the user would in a browser, and waits for the next poll. */

@@ -37,13 +37,21 @@ export function createTrafficMiddleware(github: FakeGitHub): RequestHandler {
     const fault = traffic.takeFault(record);
     if (fault === undefined) {
       next();
+    } else if (fault === 'lostResponse') {
+      request.socket.destroy();
+      next();
     } else {
       sendFault(fault, request, response, github.getTime());
     }
   };
 }
 
-function sendFault(fault: FaultKind, request: Request, response: Response, now: number): void {
+function sendFault(
+  fault: Exclude<FaultKind, 'lostResponse'>,
+  request: Request,
+  response: Response,
+  now: number,
+): void {
   switch (fault) {
     case 'timeout':
       break;

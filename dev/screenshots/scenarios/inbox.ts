@@ -1,4 +1,11 @@
-import { clickControl, connectAccount, selectLane } from '../../browser/previewActions';
+import {
+  clickControl,
+  connectAccount,
+  getButton,
+  selectFilter,
+  selectLane,
+  swipeRow,
+} from '../../browser/previewActions';
 import type { Scenario } from '../ScreenshotSession';
 
 export const captureLanes: Scenario = async ({ page, github, captureState }) => {
@@ -37,4 +44,33 @@ export const captureSyncStates: Scenario = async ({ page, github, captureState }
   await clickControl(page, 'Advance clock 1 hour');
   await page.getByText('Session expired – reconnect').waitFor();
   await captureState('inbox-expired');
+};
+
+export const captureToggles: Scenario = async ({ page, github, captureState }) => {
+  await connectAccount(page);
+  await swipeRow(page, 'Date picker loses focus', -200);
+  await captureState('inbox-swipe');
+
+  await getButton(page, 'Snooze').click();
+  await captureState('inbox-snooze-sheet');
+
+  await getButton(page, /^Tomorrow/).click();
+  await captureState('inbox-undo');
+
+  github.traffic.addFault(/^PUT /, 422, 1);
+  await swipeRow(page, 'Paginate the invoices', -200);
+  await getButton(page, 'Mute').click();
+  await page.getByText(/GitHub couldn’t mute/).waitFor();
+  await captureState('inbox-toggle-failed');
+
+  await clickControl(page, 'Offline');
+  await swipeRow(page, 'Retry card payments', 140);
+  await getButton(page, /^Filter: /).click();
+  await captureState('inbox-filter-sheet');
+
+  await page.getByRole('radio', { name: 'Snoozed' }).click();
+  await captureState('inbox-snoozed');
+
+  await selectFilter(page, 'Muted');
+  await captureState('inbox-muted-empty');
 };

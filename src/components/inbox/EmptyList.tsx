@@ -9,16 +9,26 @@ import { LANE_APPEARANCE } from '../laneAppearance';
 import { SkeletonRows } from '../ui/SkeletonRows';
 import { StatusPanel } from '../ui/StatusPanel';
 import { TextButton } from '../ui/TextButton';
+import { STATE_FILTER_APPEARANCE } from './stateFilterAppearance';
 import { SyncProgressLine } from './SyncProgressLine';
 
 export function EmptyList(): ReactElement {
   const { t } = useTranslation('inbox');
   const dispatch = useAppDispatch();
   const now = useCurrentTime();
-  const lane = useAppSelector(state => state.inboxView.lane);
+  const { lane, stateFilter } = useAppSelector(state => state.inboxView);
   const lastSyncAt = useAppSelector(state => state.sync.lastSyncAt);
   const firstSyncProgress = useAppSelector(selectFirstSyncProgress);
 
+  if (stateFilter !== 'active') {
+    return (
+      <StatusPanel
+        {...STATE_FILTER_APPEARANCE[stateFilter]}
+        title={t(`empty.${stateFilter}.title`)}
+        message={t(`empty.${stateFilter}.message`)}
+      />
+    );
+  }
   if (firstSyncProgress) {
     return (
       <>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { Label } from '../ui/Label';
+import { StateFilterMenu } from './StateFilterMenu';
 
 export function InboxHeader(): ReactElement {
   const { t } = useTranslation('inbox');
@@ -11,6 +12,7 @@ export function InboxHeader(): ReactElement {
       <Label role="heading" variant="largeTitle" allowFontScaling={false}>
         {t('title')}
       </Label>
+      <StateFilterMenu />
     </View>
   );
 }
@@ -18,6 +20,7 @@ export function InboxHeader(): ReactElement {
 const styles = StyleSheet.create({
   header: {
     height: 56,
+    gap: space[8],
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: space[16],

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { selectUnreadCounts } from '../../store/inbox/inboxSelectors';
+import { selectNotificationsByLane, selectUnreadCounts } from '../../store/inbox/inboxSelectors';
 import { laneSelected } from '../../store/inbox/inboxViewSlice';
 import { BAR_FONT_SCALE_LIMIT, cornerRadius, space, usePalette } from '../../theme';
 import { LANES, type Lane } from '../../types/actor';
@@ -30,14 +30,22 @@ function LaneTab({ lane }: { lane: Lane }): ReactElement {
   const dispatch = useAppDispatch();
   const palette = usePalette();
   const isSelected = useAppSelector(state => state.inboxView.lane === lane);
-  const count = useAppSelector(state => selectUnreadCounts(state)[lane]);
+  // Outside the plain Active list, the badge shows which lanes have the items that the user asked for.
+  const countsUnread = useAppSelector(state => state.inboxView.stateFilter === 'active');
+  const count = useAppSelector(state =>
+    countsUnread ? selectUnreadCounts(state)[lane] : selectNotificationsByLane(state)[lane].length,
+  );
   const laneName = t(`common:lanes.${lane}`);
   const color = isSelected ? LANE_APPEARANCE[lane].color : 'labelSecondary';
   return (
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      aria-label={count > 0 ? t('laneUnread', { lane: laneName, count }) : laneName}
+      aria-label={
+        count > 0
+          ? t(countsUnread ? 'laneUnread' : 'laneItems', { lane: laneName, count })
+          : laneName
+      }
       hitSlop={TRACK_INSET}
       onPress={() => dispatch(laneSelected(lane))}
       style={[styles.segment, isSelected && { backgroundColor: palette.raisedBackground }]}

@@ -1,16 +1,18 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { startOfDay } from 'date-fns/startOfDay';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useRowAnimation } from '../../hooks/useRowAnimation';
 import { formatAge } from '../../i18n/formatTime';
 import { selectVisibleNotifications } from '../../store/inbox/inboxSelectors';
 import { refreshInbox } from '../../store/sync/refreshInbox';
 import { space, usePalette } from '../../theme';
 import { groupIntoSections, type InboxEntry } from '../../triage/groupIntoSections';
 import type { Notification } from '../../types/notification';
+import { useToggleRequests } from '../toggles/useToggleRequests';
 import { SectionCaption } from '../ui/SectionCaption';
 import { EmptyList } from './EmptyList';
 import { ListFooter } from './ListFooter';
@@ -24,7 +26,9 @@ export function NotificationList({
   const { t } = useTranslation('inbox');
   const dispatch = useAppDispatch();
   const palette = usePalette();
-  const lane = useAppSelector(state => state.inboxView.lane);
+  const listRef = useRef<FlashListRef<InboxEntry>>(null);
+  const [swipedThreadId, setSwipedThreadId] = useState<string | null>(null);
+  const { requestToggle, snoozeSheet } = useToggleRequests(useRowAnimation(listRef));
   const isRefreshing = useAppSelector(state => state.sync.isRefreshing);
   const notifications = useAppSelector(selectVisibleNotifications);
   const now = useCurrentTime();
@@ -43,7 +47,10 @@ export function NotificationList({
         ageText={formatAge(item.updatedAt, now)}
         isFirstInSection={typeof entries[index - 1] !== 'object'}
         isLastInSection={typeof entries[index + 1] !== 'object'}
-        onOpen={onOpen}
+        isSwipedOpen={item.id === swipedThreadId}
+        onPress={onOpen}
+        onSwipedRowChange={setSwipedThreadId}
+        onToggle={requestToggle}
       />
     );
 
@@ -69,18 +76,22 @@ export function NotificationList({
     );
   }
   return (
-    <FlashList
-      key={lane}
-      testID="inbox-list"
-      data={entries}
-      renderItem={renderEntry}
-      keyExtractor={getEntryKey}
-      getItemType={getEntryType}
-      maintainVisibleContentPosition={{ autoscrollToTopThreshold: 0 }}
-      refreshControl={refreshControl}
-      ListFooterComponent={ListFooter}
-      contentContainerStyle={styles.content}
-    />
+    <>
+      <FlashList
+        ref={listRef}
+        testID="inbox-list"
+        data={entries}
+        renderItem={renderEntry}
+        keyExtractor={getEntryKey}
+        getItemType={getEntryType}
+        maintainVisibleContentPosition={{ autoscrollToTopThreshold: 0 }}
+        refreshControl={refreshControl}
+        ListFooterComponent={ListFooter}
+        onScrollBeginDrag={() => setSwipedThreadId(null)}
+        contentContainerStyle={styles.content}
+      />
+      {snoozeSheet}
+    </>
   );
 }
 

@@ -1,8 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+
 import { cornerRadius, usePalette } from '../../theme';
 import type { Notification } from '../../types/notification';
+import { getAvailableToggles, getToggleAccessibilityLabel } from '../toggles/availableToggles';
+import { SwipeToggles } from '../toggles/SwipeToggles';
+import type { RequestToggle } from '../toggles/useToggleRequests';
 import { Hairline } from '../ui/Hairline';
 import { Touchable } from '../ui/Touchable';
 import { getRowLabel } from './getRowLabel';
@@ -13,7 +17,10 @@ interface NotificationRowProps {
   ageText: string;
   isFirstInSection: boolean;
   isLastInSection: boolean;
-  onOpen(notification: Notification): void;
+  isSwipedOpen: boolean;
+  onPress(notification: Notification): void;
+  onSwipedRowChange(threadId: string | null): void;
+  onToggle: RequestToggle;
 }
 
 export const NotificationRow = memo(function NotificationRowView({
@@ -21,30 +28,56 @@ export const NotificationRow = memo(function NotificationRowView({
   ageText,
   isFirstInSection,
   isLastInSection,
-  onOpen,
+  isSwipedOpen,
+  onPress,
+  onSwipedRowChange,
+  onToggle,
 }: NotificationRowProps): ReactElement {
   const { t } = useTranslation('inbox');
+  const { t: translateToggle } = useTranslation('toggles');
   const palette = usePalette();
+  const { id } = notification;
+  const toggles = getAvailableToggles([notification]);
+  const toggleNames = Object.values(toggles);
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    const toggleName = toggleNames.find(name => name === nativeEvent.actionName);
+    if (toggleName) {
+      onToggle([id], toggleName);
+    }
+  }
+
   return (
-    <View
-      style={[
-        { backgroundColor: palette.cardBackground },
-        isFirstInSection && styles.first,
-        isLastInSection && styles.last,
-      ]}
-    >
-      <Touchable
-        aria-label={getRowLabel(notification, ageText, t)}
-        onPress={() => onOpen(notification)}
+    <View style={[styles.row, isFirstInSection && styles.first, isLastInSection && styles.last]}>
+      <SwipeToggles
+        threadId={id}
+        toggles={toggles}
+        isEnabled
+        isOpen={isSwipedOpen}
+        onOpenChange={isOpen => onSwipedRowChange(isOpen ? id : null)}
+        onToggle={name => onToggle([id], name)}
       >
-        <NotificationContent notification={notification} ageText={ageText} />
-      </Touchable>
+        {isAtRest => (
+          <Touchable
+            aria-label={getRowLabel(notification, ageText, t)}
+            accessibilityActions={toggleNames.map(name => ({
+              name,
+              label: getToggleAccessibilityLabel(name, translateToggle),
+            }))}
+            onAccessibilityAction={handleAccessibilityAction}
+            onPress={isAtRest ? () => onPress(notification) : undefined}
+          >
+            <NotificationContent notification={notification} ageText={ageText} />
+          </Touchable>
+        )}
+      </SwipeToggles>
       {!isLastInSection && <Hairline />}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
+  row: { overflow: 'hidden' },
   first: { borderTopLeftRadius: cornerRadius.card, borderTopRightRadius: cornerRadius.card },
   last: { borderBottomLeftRadius: cornerRadius.card, borderBottomRightRadius: cornerRadius.card },
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -22,7 +23,8 @@ export function SyncBanner(): ReactElement | null {
   const isOnline = useIsOnline();
   const isExpired = useAppSelector(state => state.session.status === 'expired');
   const sync = useAppSelector(state => state.sync);
-  const { lastError, lastSyncAt } = sync;
+  const { lastError, lastSyncAt, pendingCount } = sync;
+  const pendingText = pendingCount > 0 ? t('banners.pending', { count: pendingCount }) : undefined;
 
   if (isExpired) {
     return (
@@ -39,14 +41,14 @@ export function SyncBanner(): ReactElement | null {
       lastSyncAt === null
         ? t('banners.offlineNeverSynced')
         : t('banners.offline', { time: formatClockTime(lastSyncAt, now) });
-    return <Banner icon={CloudOff} color="orange" message={message} />;
+    return <Banner icon={CloudOff} color="orange" message={message} trailingText={pendingText} />;
   }
   const rateLimitDelayMs = getRateLimitDelayMs(sync, now);
   if (rateLimitDelayMs > 0) {
     const message = t('banners.rateLimited', {
       time: formatClockTime(now + rateLimitDelayMs, now),
     });
-    return <Banner icon={Hourglass} color="orange" message={message} />;
+    return <Banner icon={Hourglass} color="orange" message={message} trailingText={pendingText} />;
   }
   if (lastError !== null) {
     const hasOwnMessage =
@@ -55,7 +57,9 @@ export function SyncBanner(): ReactElement | null {
       <Banner
         icon={CircleAlert}
         color="red"
-        message={t(`banners.${hasOwnMessage ? lastError : 'refused'}`)}
+        message={compact([t(`banners.${hasOwnMessage ? lastError : 'refused'}`), pendingText]).join(
+          ' · ',
+        )}
         trailingText={t('common:retry')}
         onPress={() => dispatch(refreshInbox())}
       />

@@ -1,0 +1,14 @@
+import { getAcceptedMutations, github } from '../support/environment';
+import { getRow, launchConnected, swipeRight } from '../support/renderedApp';
+
+test('toggles read and unread with two right swipes and one remote call', async () => {
+  const thread = github.addThread({ title: 'Retry payments' });
+  await launchConnected();
+
+  await swipeRight(thread);
+  expect(getRow('Retry payments')).not.toHaveAccessibleName(/^Unread/);
+  await swipeRight(thread);
+
+  expect(getRow('Retry payments')).toHaveAccessibleName(/^Unread/);
+  expect(getAcceptedMutations()).toEqual([`PATCH ${thread.id}`]);
+});

@@ -1,0 +1,21 @@
+import { github, MINUTE } from '../support/environment';
+import {
+  advanceClock,
+  getRow,
+  launchConnected,
+  press,
+  queryRow,
+  swipeAndPress,
+} from '../support/renderedApp';
+
+test('returns an item to Active as unread 61 minutes after a 1-hour snooze', async () => {
+  const thread = github.addThread({ title: 'Retry payments' }).markRead();
+  await launchConnected();
+  await swipeAndPress(thread, 'Snooze');
+  await press(/^In 1 hour/);
+  expect(queryRow('Retry payments')).toBeNull();
+
+  await advanceClock(61 * MINUTE);
+
+  expect(getRow('Retry payments')).toHaveAccessibleName(/^Unread/);
+});

@@ -1,0 +1,162 @@
+import { bots, users } from '../../dev/github/accounts';
+import {
+  clock,
+  device,
+  environment,
+  github,
+  HOUR,
+  LIST_REQUEST,
+  MINUTE,
+} from '../support/environment';
+import {
+  advanceClock,
+  advanceSeconds,
+  getNotification,
+  launchConnected,
+  refresh,
+  relaunch,
+  startToggle,
+  toggle,
+  waitForPoll,
+  waitForResponses,
+} from '../support/headlessApp';
+
+let thread;
+
+beforeEach(async () => {
+  thread = github.addThread({ author: users.viewer });
+  await launchConnected();
+});
+
+function snoozeForOneHour() {
+  return toggle(thread, 'snooze', { until: clock.getTime() + HOUR });
+}
+
+test.each([
+  ['read', 'read'],
+  ['mute', 'muted'],
+  ['archive', 'archived'],
+])('keeps a %s made while a sync response is in flight', async (name, field) => {
+  const releaseResponses = github.traffic.holdResponses(LIST_REQUEST);
+  const pendingRefresh = refresh();
+  await waitForResponses(LIST_REQUEST, 2);
+
+  await startToggle(thread, name);
+  releaseResponses();
+  await pendingRefresh;
+
+  expect(getNotification(thread)[field]).toBe(true);
+});
+
+test('keeps a local unread after a full sync', async () => {
+  await toggle(thread, 'read');
+  await toggle(thread, 'unread');
+
+  await refresh();
+
+  expect(getNotification(thread).read).toBe(false);
+});
+
+describe.each([
+  { doneFilter: 'immediate', doneClearsUnread: true },
+  { doneFilter: 'delayed', doneClearsUnread: false },
+  { doneFilter: 'ignored', doneClearsUnread: false },
+])('an archived thread, with %j,', options => {
+  beforeEach(async () => {
+    Object.assign(github.options, options);
+    await toggle(thread, 'archive');
+    await advanceSeconds(5);
+    await refresh();
+  });
+
+  test('stays archived after a full sync', () => {
+    expect(getNotification(thread).archived).toBe(true);
+  });
+
+  test('stays in Active after an unarchive and a full sync', async () => {
+    await toggle(thread, 'unarchive');
+
+    await advanceClock(2 * MINUTE);
+    await refresh();
+
+    expect(getNotification(thread).archived).toBe(false);
+  });
+
+  test('returns unread on a new comment', async () => {
+    thread.addComment(bots.codecov);
+
+    await waitForPoll();
+
+    expect(getNotification(thread)).toMatchObject({ archived: false, read: false });
+  });
+});
+
+describe('a muted thread', () => {
+  beforeEach(async () => {
+    thread.markRead();
+    await toggle(thread, 'mute');
+  });
+
+  test('stays muted when updated_at advances with unread false', async () => {
+    thread.addComment(users.tomas);
+
+    await waitForPoll();
+
+    expect(getNotification(thread)).toMatchObject({ muted: true, updatedAt: thread.updatedAt });
+  });
+
+  test('returns on a mention', async () => {
+    thread.addComment(users.tomas, '@sam-dev we need you');
+
+    await waitForPoll();
+
+    expect(getNotification(thread)).toMatchObject({ muted: false, read: false });
+  });
+});
+
+describe('a snoozed thread', () => {
+  test('stays snoozed after a bot comments', async () => {
+    await snoozeForOneHour();
+    thread.addComment(bots.codecov);
+
+    await waitForPoll();
+
+    expect(getNotification(thread).snoozedUntil).not.toBeNull();
+  });
+
+  test('returns on a human request', async () => {
+    await snoozeForOneHour();
+    thread.addComment(users.tomas);
+
+    await waitForPoll();
+
+    expect(getNotification(thread).snoozedUntil).toBeNull();
+  });
+
+  test.each([
+    ['offline', () => device.isOnline.set(false), () => undefined],
+    ['terminated', () => environment.terminateProcess(), relaunch],
+    [
+      'suspended',
+      async () => {
+        device.appStatus.set('background');
+        await environment.waitUntilIdle();
+        clock.cancelAllTimers();
+      },
+      () => device.appStatus.set('active'),
+    ],
+  ])(
+    'returns unread when its time passes while the app is %s',
+    async (_name, interruptApp, resumeApp) => {
+      await toggle(thread, 'read');
+      await snoozeForOneHour();
+      await interruptApp();
+
+      await advanceClock(HOUR);
+      await resumeApp();
+      await environment.waitUntilIdle();
+
+      expect(getNotification(thread)).toMatchObject({ snoozedUntil: null, read: false });
+    },
+  );
+});
