@@ -5,9 +5,11 @@ import type { GitHubConfig, Services } from '../../src/types/services';
 import type { SqlExecutor } from '../../src/types/services/database';
 import type { AppStatus } from '../../src/types/services/platform';
 import { FAKE_CLIENT_ID } from '../github/clientId';
+import { FakeBackgroundScheduler } from './FakeBackgroundScheduler';
 import type { FakeClock } from './FakeClock';
 import { FakeKeychain } from './FakeKeychain';
 import { ObservableValue } from './ObservableValue';
+import { RecordingAlertNotifier } from './RecordingAlertNotifier';
 
 /** What differs between the browser and Node. */
 export interface FakePlatform {
@@ -21,6 +23,8 @@ export interface FakePlatform {
 
 /** A phone's state, which outlives the app's process. */
 export class FakeDevice {
+  readonly alertNotifier = new RecordingAlertNotifier();
+  readonly backgroundScheduler = new FakeBackgroundScheduler();
   readonly appStatus = new ObservableValue<AppStatus>('active');
   readonly isOnline = new ObservableValue(true);
   readonly keychain: FakeKeychain;
@@ -41,6 +45,7 @@ export class FakeDevice {
   }
 
   removeAllListeners(): void {
+    this.alertNotifier.removeAllListeners();
     this.appStatus.removeAllListeners();
     this.isOnline.removeAllListeners();
   }
@@ -49,7 +54,9 @@ export class FakeDevice {
   createServices(overrides: Partial<FakePlatform> = {}): Services {
     const { clock, connection, httpAdapter, settingsStorage } = { ...this.platform, ...overrides };
     return {
+      alertNotifier: this.alertNotifier,
       appState: { getStatus: this.appStatus.get, subscribe: this.appStatus.subscribe },
+      backgroundScheduler: this.backgroundScheduler,
       clipboard: { copyText: text => (this.clipboardText = text) },
       clock,
       database: createDatabase({

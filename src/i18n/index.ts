@@ -1,10 +1,5 @@
 import { createInstance } from 'i18next';
-import common from './en/common.json';
-import connect from './en/connect.json';
-import inbox from './en/inbox.json';
-import toggles from './en/toggles.json';
-
-const englishResources = { common, connect, inbox, toggles };
+import { englishResources } from './englishResources';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { InboxHeader } from '../components/inbox/InboxHeader';
@@ -15,9 +16,16 @@ export function InboxScreen(): ReactElement {
   const { lane, stateFilter } = useAppSelector(state => state.inboxView);
   const [summaryThreadId, setSummaryThreadId] = useState<string | null>(null);
   const summaryNotification = useAppSelector(state => selectNotification(state, summaryThreadId));
+  const navigation = useNavigation();
   const openNotification = useCallback(
-    (notification: Notification) => setSummaryThreadId(notification.id),
-    [],
+    (notification: Notification) => {
+      if (notification.subjectType === 'PullRequest' && notification.subjectNumber !== null) {
+        navigation.navigate('Conversation', { threadId: notification.id });
+      } else {
+        setSummaryThreadId(notification.id);
+      }
+    },
+    [navigation],
   );
   return (
     <ScreenLayout>

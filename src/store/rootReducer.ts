@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { inboxViewSlice } from './inbox/inboxViewSlice';
+import { rulesSlice } from './rules/rulesSlice';
 import { sessionSlice } from './session/sessionSlice';
 import { actorListsSlice } from './settings/actorListsSlice';
 import { settingsSlice } from './settings/settingsSlice';
@@ -10,6 +11,7 @@ import { toastSlice } from './toast/toastSlice';
 export const rootReducer = combineSlices(
   actorListsSlice,
   inboxViewSlice,
+  rulesSlice,
   sessionSlice,
   settingsSlice,
   syncSlice,

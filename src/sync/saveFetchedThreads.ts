@@ -1,9 +1,9 @@
 import { readActorLists } from '../services/database/actorListRepository';
 import type { SubjectResult } from '../services/github/enrichment/fetchSubjects';
+import { applySnapshot } from '../triage/applySnapshot';
 import { findNewHumanRequest } from '../triage/findNewHumanRequest';
 import { endMuteAndSnooze } from '../triage/manualChanges';
 import { mergeListedThread } from '../triage/mergeListedThread';
-import { summarizeSubject } from '../triage/summarizeSubject';
 import type { ListedThread, Thread } from '../types/thread';
 import type { SyncContext } from './SyncContext';
 import { updateThreads } from './updateThreads';
@@ -28,12 +28,10 @@ export async function saveFetchedThreads(
     if (!enrichment) {
       return merged;
     }
-    const { status, snapshot } = enrichment;
     const enriched: Thread = {
-      ...merged,
+      ...applySnapshot(merged, enrichment.snapshot, context.viewerLogin),
       fetchedAt: context.clock.getTime(),
-      enrichmentStatus: status,
-      details: snapshot ? summarizeSubject(merged, snapshot, context.viewerLogin) : merged.details,
+      enrichmentStatus: enrichment.status,
     };
     return findNewHumanRequest(stored, enriched, actorLists)
       ? endMuteAndSnooze(enriched)

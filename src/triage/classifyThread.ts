@@ -16,5 +16,10 @@ export function classifyThread(thread: Thread, actorLists: ActorLists): Notifica
     muted: thread.manualMuted === true,
     archived: isArchivedByUser(thread),
     collapsed: false,
+    alert: false,
+    ruleId: null,
+    ruleOutcomes: [],
+    security: false,
+    defaultLane: LANE_BY_ACTOR_KIND[resolution.actorKind],
   };
 }

@@ -1,4 +1,5 @@
 import type { ListedThread, Thread } from '../types/thread';
+import { deriveListingSignals } from './deriveSignals';
 import { hasNewActivity, isArchivedByUser, isRead } from './threadState';
 
 export function createThread(listed: ListedThread, fetchedAt: number): Thread {
@@ -14,6 +15,7 @@ export function createThread(listed: ListedThread, fetchedAt: number): Thread {
     doneRemotely: false,
     enrichmentStatus: 'failed',
     details: null,
+    signals: deriveListingSignals(listed),
     initiallyReadUntil: listed.lastReadAt ?? (listed.unreadRemote ? 0 : listed.updatedAt),
     dismissedUntil: 0,
   };

@@ -1,7 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 import type { SubjectSnapshot } from '../types/subject';
 import type { SubjectDetails, Thread } from '../types/thread';
-import { attributeSnykActivity } from './attributeSnykActivity';
 import { hasLogin } from './classifyActor';
 import { findPendingRequests, type ViewerParticipation } from './findPendingRequests';
 import { summarizePost } from './summarizePost';
@@ -9,10 +8,9 @@ import { summarizePost } from './summarizePost';
 /** Reduces a fetched subject to the facts that are stored. `thread.details` is the previous result. */
 export function summarizeSubject(
   thread: Thread,
-  fetchedSnapshot: SubjectSnapshot,
+  snapshot: SubjectSnapshot,
   viewerLogin: string,
 ): SubjectDetails {
-  const snapshot = attributeSnykActivity(thread.title, fetchedSnapshot);
   const viewer = getViewerParticipation(thread, snapshot, viewerLogin);
   const otherPosts = snapshot.posts.filter(post => !hasLogin(post.author, viewerLogin)).reverse();
   return {

@@ -1,4 +1,5 @@
 import type { ActorKind, Lane } from './actor';
+import type { RuleOutcome } from './rule';
 import type { Activity, PendingRequest, Thread } from './thread';
 
 export type ActorSource = 'humanRequest' | 'latestPost' | 'author' | 'none';
@@ -18,9 +19,17 @@ export interface ActorResolution {
 
 /** A thread with its derived actor, lane and state. */
 export interface Notification extends Thread, ActorResolution {
+  /** The lane of the actor's kind, before any rule moves the item. */
+  defaultLane: Lane;
   lane: Lane;
   read: boolean;
   muted: boolean;
   archived: boolean;
   collapsed: boolean;
+  alert: boolean;
+  /** The rule that the row's chip names. */
+  ruleId: string | null;
+  /** Every enabled rule that matches, in evaluation order. */
+  ruleOutcomes: RuleOutcome[];
+  security: boolean;
 }

@@ -1,4 +1,5 @@
 import type { Actor } from './actor';
+import type { ThreadSignals } from './signals';
 import type { CheckState, RequestEvent, ReviewVerdict, SubjectState, SubjectType } from './subject';
 
 /** A thread as `GET /notifications` lists it. Times are epoch milliseconds on GitHub's clock. */
@@ -74,6 +75,7 @@ export interface Thread extends ListedThread, ManualState {
   doneRemotely: boolean;
   enrichmentStatus: EnrichmentStatus;
   details: SubjectDetails | null;
+  signals: ThreadSignals;
   /** Posts up to this time had been read when the thread was first seen. */
   initiallyReadUntil: number;
   /** Requests up to this time were dismissed by an archive. */

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 
-import { cornerRadius, usePalette } from '../../theme';
+import { cornerRadius } from '../../theme';
 import type { Notification } from '../../types/notification';
 import { getAvailableToggles, getToggleAccessibilityLabel } from '../toggles/availableToggles';
 import { SwipeToggles } from '../toggles/SwipeToggles';
@@ -35,7 +35,6 @@ export const NotificationRow = memo(function NotificationRowView({
 }: NotificationRowProps): ReactElement {
   const { t } = useTranslation('inbox');
   const { t: translateToggle } = useTranslation('toggles');
-  const palette = usePalette();
   const { id } = notification;
   const toggles = getAvailableToggles([notification]);
   const toggleNames = Object.values(toggles);

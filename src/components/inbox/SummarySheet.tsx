@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Info from 'lucide-react-native/icons/info';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -29,11 +31,19 @@ interface SummarySheetProps {
 export function SummarySheet({ notification, onClose }: SummarySheetProps): ReactElement {
   const { t } = useTranslation(['inbox', 'common']);
   const { githubConfig } = useServices();
+  const navigation = useNavigation();
   const openLink = useOpenLink();
   const now = useCurrentTime();
   const { details, enrichmentStatus } = notification;
   const appearance = getSubjectAppearance(notification, details?.state);
   const snippet = getSnippet(notification);
+  const hasConversation =
+    notification.subjectType === 'Issue' && notification.subjectNumber !== null;
+
+  function openConversation(): void {
+    onClose();
+    navigation.navigate('Conversation', { threadId: notification.id });
+  }
 
   return (
     <Sheet title={getTypeName(notification, t)} onClose={onClose}>
@@ -61,7 +71,15 @@ export function SummarySheet({ notification, onClose }: SummarySheetProps): Reac
           <Banner icon={Info} color="orange" message={t(`summary.${enrichmentStatus}`)} />
         )}
         <View style={styles.buttons}>
+          {hasConversation && (
+            <PillButton
+              icon={MessagesSquare}
+              label={t('summary.readConversation')}
+              onPress={openConversation}
+            />
+          )}
           <PillButton
+            variant={hasConversation ? 'secondary' : 'primary'}
             icon={ExternalLink}
             label={t('common:openInBrowser')}
             onPress={() => openLink(getBrowserUrl(notification, githubConfig.webUrl))}

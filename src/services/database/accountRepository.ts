@@ -3,7 +3,7 @@ import type { SqlExecutor } from '../../types/services/database';
 import { readSingleRow, writeSingleRow } from './jsonRows';
 
 /** Tables whose rows belong to the connected account, as opposed to the user's configuration. */
-const ACCOUNT_DATA_TABLES = ['mutation_queue', 'notifications', 'sync_state'];
+const ACCOUNT_DATA_TABLES = ['mutation_queue', 'notifications', 'pr_cache', 'sync_state'];
 
 export function readAccount(executor: SqlExecutor): Promise<Account | null> {
   return readSingleRow(executor, 'account');

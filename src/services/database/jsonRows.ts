@@ -1,6 +1,6 @@
 import type { SqlExecutor, SqlValue } from '../../types/services/database';
 
-type SingleRowTable = 'account' | 'sync_state' | 'actor_lists';
+type SingleRowTable = 'account' | 'sync_state' | 'actor_lists' | 'rules';
 
 /** Parses the `json` column of each result row. Migrations keep it in the shape of `Value`. */
 export async function selectJsonRows<Value>(

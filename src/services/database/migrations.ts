@@ -6,6 +6,10 @@ export const MIGRATIONS: string[][] = [
     'CREATE TABLE account (id INTEGER PRIMARY KEY CHECK (id = 1), json TEXT NOT NULL)',
     'CREATE TABLE sync_state (id INTEGER PRIMARY KEY CHECK (id = 1), json TEXT NOT NULL)',
     'CREATE TABLE actor_lists (id INTEGER PRIMARY KEY CHECK (id = 1), json TEXT NOT NULL)',
+    'CREATE TABLE rules (id INTEGER PRIMARY KEY CHECK (id = 1), json TEXT NOT NULL)',
+    `CREATE TABLE pr_cache (
+       notification_id TEXT PRIMARY KEY, json TEXT NOT NULL, fetched_at INTEGER NOT NULL
+     )`,
     'CREATE TABLE notifications (id TEXT PRIMARY KEY, json TEXT NOT NULL)',
     "CREATE INDEX notifications_by_enrichment ON notifications (json ->> 'enrichmentStatus')",
     "CREATE INDEX notifications_by_snooze ON notifications (json ->> 'snoozedUntil')",

@@ -7,8 +7,10 @@ import type { Services } from '../../types/services';
 import { createSettingsStore } from '../createSettingsStore';
 import { createDatabase } from '../database/createDatabase';
 import { appStateMonitor } from './appStateMonitor';
+import { backgroundScheduler } from './backgroundScheduler';
 import { createKeychainTokenStore } from './createKeychainTokenStore';
 import { createNetworkMonitor } from './createNetworkMonitor';
+import { createNotifeeAlertNotifier } from './createNotifeeAlertNotifier';
 import { createSqliteConnection } from './createSqliteConnection';
 import { systemClock } from './systemClock';
 
@@ -17,7 +19,9 @@ const REQUEST_TIMEOUT_MS = 20_000;
 
 export function createDeviceServices(): Services {
   return {
+    alertNotifier: createNotifeeAlertNotifier(),
     appState: appStateMonitor,
+    backgroundScheduler,
     clipboard: { copyText: text => Clipboard.setString(text) },
     clock: systemClock,
     database: createDatabase(createSqliteConnection()),

@@ -4,6 +4,7 @@ import { readSyncState } from '../../services/database/syncStateRepository';
 import { readAllThreads } from '../../services/database/threadRepository';
 import { createSyncSession } from '../../sync/createSyncSession';
 import type { Account } from '../../types/account';
+import { loadRules } from '../rules/loadRules';
 import { actorListsChanged } from '../settings/actorListsSlice';
 import { createSyncListener } from '../sync/createSyncListener';
 import { pendingCountChanged, syncStateChanged } from '../sync/syncSlice';
@@ -15,6 +16,7 @@ import { sessionStarted } from './sessionSlice';
 export function startSession(account: Account): AppThunk {
   return async (dispatch, getState, runtime) => {
     const { database } = runtime.services;
+    await dispatch(loadRules());
     dispatch(actorListsChanged(await readActorLists(database)));
     dispatch(syncStateChanged(await readSyncState(database)));
     dispatch(pendingCountChanged((await readQueueSummary(database)).count));

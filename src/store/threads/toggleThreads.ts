@@ -2,6 +2,7 @@ import { i18n } from '../../i18n';
 import { formatClockTime } from '../../i18n/formatTime';
 import { readThreadsById } from '../../services/database/threadRepository';
 import { applyManualChange, createManualChanges } from '../../triage/manualChanges';
+import { isRead } from '../../triage/threadState';
 import type { ManualChange, Toggle } from '../../types/toggle';
 import { showSaveFailure, showToast } from '../toast/toastThunks';
 import type { AppThunk } from '../types';
@@ -26,6 +27,16 @@ export function toggleThreads(threadIds: string[], toggle: Toggle): AppThunk {
       dispatch(showToast(kind, i18n.t(`toggles:confirmations.${name}`, { count, time }), undo));
     }
     return dispatch(saveManualChanges(changePairs.map(pair => pair.change)));
+  };
+}
+
+/** Marks a thread read because the user opened it, so without haptics or a toast. */
+export function markThreadOpened(threadId: string): AppThunk {
+  return async (dispatch, getState) => {
+    const thread = getState().threads.find(({ id }) => id === threadId);
+    if (thread && !isRead(thread)) {
+      await dispatch(saveManualChanges([createManualChanges(thread, { name: 'read' }).change]));
+    }
   };
 }
 

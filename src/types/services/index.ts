@@ -1,7 +1,9 @@
 import type { AxiosInstance } from 'axios';
+import type { AlertNotifier } from './alertNotifier';
 import type { Database } from './database';
 import type {
   AppStateMonitor,
+  BackgroundScheduler,
   ClipboardWriter,
   Clock,
   Haptics,
@@ -20,7 +22,9 @@ export interface GitHubConfig {
 }
 
 export interface Services {
+  alertNotifier: AlertNotifier;
   appState: AppStateMonitor;
+  backgroundScheduler: BackgroundScheduler;
   clipboard: ClipboardWriter;
   clock: Clock;
   database: Database;

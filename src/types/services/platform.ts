@@ -20,6 +20,14 @@ export interface AppStateMonitor {
   subscribe(listener: (status: AppStatus) => void): Unsubscribe;
 }
 
+/** The operating system's scheduler for the one background task. */
+export interface BackgroundScheduler {
+  /** Must be called while the bundle loads, because the system can start the app just for the task. */
+  defineTask(runTask: () => Promise<void>): void;
+  registerTask(): Promise<void>;
+  unregisterTask(): Promise<void>;
+}
+
 export interface ClipboardWriter {
   copyText(text: string): void;
 }

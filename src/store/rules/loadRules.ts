@@ -1,0 +1,5 @@
+import type { AppThunk } from '../types';
+
+export function loadRules(): AppThunk {
+  return async () => undefined;
+}
