@@ -24,6 +24,7 @@ const storedSettingsSchema = v.pipe(
     lockTimeoutSec: v.fallback(v.picklist(LOCK_TIMEOUTS_SEC), DEFAULT_SETTINGS.lockTimeoutSec),
     syncIntervalMin: v.fallback(v.picklist(SYNC_INTERVALS_MIN), DEFAULT_SETTINGS.syncIntervalMin),
     appearance: v.fallback(v.picklist(APPEARANCES), DEFAULT_SETTINGS.appearance),
+    notifiesHumanRequests: v.fallback(v.boolean(), DEFAULT_SETTINGS.notifiesHumanRequests),
   }),
 );
 

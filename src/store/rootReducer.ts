@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { inboxViewSlice } from './inbox/inboxViewSlice';
+import { lockSlice } from './lock/lockSlice';
 import { rulesSlice } from './rules/rulesSlice';
 import { sessionSlice } from './session/sessionSlice';
 import { actorListsSlice } from './settings/actorListsSlice';
@@ -11,6 +12,7 @@ import { toastSlice } from './toast/toastSlice';
 export const rootReducer = combineSlices(
   actorListsSlice,
   inboxViewSlice,
+  lockSlice,
   rulesSlice,
   sessionSlice,
   settingsSlice,

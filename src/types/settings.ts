@@ -8,6 +8,8 @@ export interface Settings {
   /** 0 disables periodic sync. */
   syncIntervalMin: (typeof SYNC_INTERVALS_MIN)[number];
   appearance: (typeof APPEARANCES)[number];
+  /** Shows a local notification for each new request from a human. */
+  notifiesHumanRequests: boolean;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -15,4 +17,5 @@ export const DEFAULT_SETTINGS: Settings = {
   lockTimeoutSec: 60,
   syncIntervalMin: 5,
   appearance: 'system',
+  notifiesHumanRequests: false,
 };
