@@ -1,0 +1,65 @@
+import { groupConsecutive } from './groupConsecutive';
+import { createNode, type Alignment, type MarkdownNode } from './nodes';
+
+/** The content of the `text` node that stands for `<br>`. */
+export const LINE_BREAK = '\n';
+
+/** Wraps each run of `text` and `image` nodes in blocks. Blocks in `nodes` pass through. */
+export function groupIntoBlocks(nodes: MarkdownNode[], alignment?: Alignment): MarkdownNode[] {
+  return groupConsecutive(nodes, node => node.type === 'text' || isImage(node)).flatMap(
+    ({ key: isInline, items }) => (isInline ? wrapInlineNodes(items, alignment) : items),
+  );
+}
+
+/** A native Text cannot contain an image, so a line with images is a row of images and paragraphs. */
+function wrapInlineNodes(nodes: MarkdownNode[], alignment?: Alignment): MarkdownNode[] {
+  if (!nodes.some(isImage)) {
+    return wrapInParagraph(nodes, alignment);
+  }
+  return groupConsecutive(nodes, node => node.content === LINE_BREAK).flatMap(({ items: line }) => {
+    const children = groupConsecutive(line, isImage).flatMap(({ key: areImages, items }) =>
+      areImages ? items : wrapInParagraph(items, alignment),
+    );
+    return line.some(isImage) ? [createNode('imageRow', children, { alignment })] : children;
+  });
+}
+
+/** Returns no paragraph when `textNodes` is only whitespace. */
+function wrapInParagraph(textNodes: MarkdownNode[], alignment?: Alignment): MarkdownNode[] {
+  if (textNodes.every(node => node.content.trim() === '')) {
+    return [];
+  }
+  const children = groupConsecutive(
+    collapseWhitespace(textNodes),
+    node => node.attributes.href,
+  ).flatMap(({ key: href, items }) => (href ? [createNode('link', items, { href })] : items));
+  return [createNode('paragraph', children, { alignment })];
+}
+
+/** Removes the whitespace that a browser would not show: repeated, after a break, and at both ends. */
+function collapseWhitespace(textNodes: MarkdownNode[]): MarkdownNode[] {
+  const keptNodes: MarkdownNode[] = [];
+  let previousContent = '';
+  for (const node of textNodes) {
+    if (previousContent === '') {
+      node.content = node.content.trimStart();
+    } else if (previousContent === LINE_BREAK || previousContent.endsWith(' ')) {
+      node.content = node.content.startsWith(' ') ? node.content.slice(1) : node.content;
+    }
+    if (node.content !== '') {
+      keptNodes.push(node);
+      previousContent = node.content;
+    }
+  }
+  for (let lastNode = keptNodes.pop(); lastNode; lastNode = keptNodes.pop()) {
+    lastNode.content = lastNode.content.trimEnd();
+    if (lastNode.content !== '') {
+      return [...keptNodes, lastNode];
+    }
+  }
+  return [];
+}
+
+function isImage(node: MarkdownNode): boolean {
+  return node.type === 'image';
+}

@@ -1,0 +1,11 @@
+/** Quotes, lists, tables and `<details>` nest to this depth. Deeper content is plain text. */
+export const MAX_NESTING_DEPTH = 10;
+
+/** Elements of any kind nest to this depth, which bounds recursion. Deeper content is plain text. */
+export const MAX_ELEMENT_DEPTH = 64;
+
+/** Bounds the views of one body. Content after this many elements is plain text. */
+export const MAX_ELEMENT_COUNT = 10_000;
+
+/** A code block with more characters is not highlighted. */
+export const MAX_HIGHLIGHT_LENGTH = 8000;
