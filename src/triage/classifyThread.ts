@@ -1,17 +1,36 @@
-import type { ActorKind, ActorLists, Lane } from '../types/actor';
+import type { CompiledRule } from '../rules/compileRules';
+import type { ActorLists } from '../types/actor';
 import type { Notification } from '../types/notification';
+import type { Rule, RuleAction, RuleOutcome } from '../types/rule';
 import type { Thread } from '../types/thread';
+import { classifyActor } from './classifyActor';
+import { evaluateRules } from './evaluateRules';
+import { LANE_BY_ACTOR_KIND } from './laneByActorKind';
 import { resolveActor } from './resolveActor';
 import { isArchivedByUser, isRead } from './threadState';
 
-const LANE_BY_ACTOR_KIND: Record<ActorKind, Lane> = { human: 'humans', ai: 'ai', bot: 'bots' };
+export function classifyThread(
+  thread: Thread,
+  actorLists: ActorLists,
+  rules: CompiledRule[],
+): Notification {
+  const notification = createNotification(thread, actorLists);
+  applyOutcomes(notification, evaluateRules(notification, rules));
+  return notification;
+}
 
-export function classifyThread(thread: Thread, actorLists: ActorLists): Notification {
+/** The classification of `thread` before any rule applies. */
+function createNotification(thread: Thread, actorLists: ActorLists): Notification {
+  const { details, signals } = thread;
   const resolution = resolveActor(thread, actorLists);
+  const defaultLane = LANE_BY_ACTOR_KIND[resolution.actorKind];
+  const authorKind = details && classifyActor(details.creation.actor, actorLists).kind;
   return {
     ...thread,
     ...resolution,
-    lane: LANE_BY_ACTOR_KIND[resolution.actorKind],
+    authorKind,
+    defaultLane,
+    lane: defaultLane,
     read: isRead(thread),
     muted: thread.manualMuted === true,
     archived: isArchivedByUser(thread),
@@ -19,7 +38,26 @@ export function classifyThread(thread: Thread, actorLists: ActorLists): Notifica
     alert: false,
     ruleId: null,
     ruleOutcomes: [],
-    security: false,
-    defaultLane: LANE_BY_ACTOR_KIND[resolution.actorKind],
+    security: signals.securityAuthorKinds.includes(authorKind ?? 'human'),
+    bump: signals.bump,
+    severity: signals.titleSeverity ?? (authorKind === 'bot' ? signals.bodySeverity : null),
   };
+}
+
+/** Mutates `notification`, because a second copy of every cached thread would delay the launch. */
+function applyOutcomes(notification: Notification, outcomes: RuleOutcome[]): void {
+  const appliedRules: Partial<Record<RuleAction, Rule>> = {};
+  for (const { rule, skipReason } of outcomes) {
+    if (skipReason === null) {
+      appliedRules[rule.action] = rule;
+    }
+  }
+  const { alert, archive, mute, collapse, setLane } = appliedRules;
+  notification.alert = alert !== undefined;
+  notification.archived ||= archive !== undefined;
+  notification.muted ||= mute !== undefined;
+  notification.collapsed = collapse !== undefined;
+  notification.lane = setLane?.targetLane ?? notification.defaultLane;
+  notification.ruleId = (alert ?? archive ?? mute ?? collapse ?? setLane)?.id ?? null;
+  notification.ruleOutcomes = outcomes;
 }

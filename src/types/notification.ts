@@ -1,5 +1,6 @@
 import type { ActorKind, Lane } from './actor';
 import type { RuleOutcome } from './rule';
+import type { Bump, Severity } from './signals';
 import type { Activity, PendingRequest, Thread } from './thread';
 
 export type ActorSource = 'humanRequest' | 'latestPost' | 'author' | 'none';
@@ -19,6 +20,8 @@ export interface ActorResolution {
 
 /** A thread with its derived actor, lane and state. */
 export interface Notification extends Thread, ActorResolution {
+  /** Null when the subject's author is unknown. */
+  authorKind: ActorKind | null;
   /** The lane of the actor's kind, before any rule moves the item. */
   defaultLane: Lane;
   lane: Lane;
@@ -32,4 +35,6 @@ export interface Notification extends Thread, ActorResolution {
   /** Every enabled rule that matches, in evaluation order. */
   ruleOutcomes: RuleOutcome[];
   security: boolean;
+  bump: Bump | null;
+  severity: Severity | null;
 }

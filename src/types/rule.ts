@@ -14,7 +14,9 @@ export interface RuleDraft {
 export interface Rule extends RuleDraft {
   id: string;
   enabled: boolean;
+  /** The rule's index in evaluation order. */
   order: number;
+  /** The expression is that of a preset. */
   isPreset: boolean;
 }
 
@@ -24,6 +26,7 @@ export type SkipReason =
   | 'mention'
   | 'assignment'
   | 'directReview'
+  | 'humanRequest'
   | 'security'
   | 'unknownActivity'
   | 'manualOverride'

@@ -26,6 +26,7 @@ export interface Post {
   body: string;
   /** Bodies of a review's inline comments. */
   inlineBodies: string[];
+  hasUnfetchedInlineComments: boolean;
   verdict: ReviewVerdict | null;
 }
 

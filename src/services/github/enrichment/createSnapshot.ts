@@ -2,7 +2,15 @@ import type { Post, SubjectSnapshot } from '../../../types/subject';
 import type { PostNode } from './subjectSchemas';
 
 export function createComment({ author, createdAt, body }: PostNode): Post {
-  return { kind: 'comment', author, createdAt, body, inlineBodies: [], verdict: null };
+  return {
+    kind: 'comment',
+    author,
+    createdAt,
+    body,
+    inlineBodies: [],
+    hasUnfetchedInlineComments: false,
+    verdict: null,
+  };
 }
 
 /** Creates a snapshot in which every field that `fields` omits is empty. */

@@ -94,6 +94,7 @@ function createReview(review: ReviewNode): Post {
     createdAt: review.submittedAt,
     body: review.body,
     inlineBodies: review.comments.nodes.map(comment => comment.body),
+    hasUnfetchedInlineComments: isPartial(review.comments),
     verdict: getReviewVerdict(review.state),
   };
 }
