@@ -1,5 +1,6 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
 import type { FakeDevice } from '../services/FakeDevice';
+import { BiometricControl } from './BiometricControl';
 import { sendControlCommand, type ControlCommand } from './sendControlCommand';
 
 const CLOCK_STEPS = [
@@ -61,6 +62,7 @@ export function PreviewControls({ device, onRefresh }: PreviewControlsProps): Re
           onChange={event => device.appStatus.set(event.target.checked ? 'background' : 'active')}
         />
       </label>
+      <BiometricControl biometrics={device.biometrics} />
       {CLOCK_STEPS.map(({ label, durationMs }) => (
         <button key={label} onClick={() => advanceClock(durationMs)}>
           Advance clock {label}

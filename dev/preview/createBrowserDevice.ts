@@ -2,6 +2,7 @@ import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import { getAdapter } from 'axios';
 import type { KeyValueStorage } from '../../src/services/createSettingsStore';
 import { createWasmConnection } from '../services/createWasmConnection';
+import { BIOMETRIC_RESULTS, type FakeBiometrics } from '../services/FakeBiometrics';
 import { FakeClock } from '../services/FakeClock';
 import { FakeDevice } from '../services/FakeDevice';
 import { sendControlCommand } from './sendControlCommand';
@@ -11,6 +12,7 @@ declare function sqlite3InitModule(): Promise<Sqlite3Static>;
 
 const CLOCK_TICK_MS = 50;
 const SERVER_ID_KEY = 'serverId';
+const BIOMETRIC_RESULT_KEY = 'biometricResult';
 
 /** A fake device whose data is in localStorage, so that a reload is a relaunch. */
 export async function createBrowserDevice(): Promise<FakeDevice> {
@@ -21,7 +23,7 @@ export async function createBrowserDevice(): Promise<FakeDevice> {
     localStorage.setItem(SERVER_ID_KEY, serverId);
   }
   const sqlite = await sqlite3InitModule();
-  return new FakeDevice({
+  const device = new FakeDevice({
     clock: createRunningClock(time),
     connection: createWasmConnection(new sqlite.oo1.JsStorageDb('local')),
     githubUrl: `${location.origin}/github`,
@@ -29,6 +31,15 @@ export async function createBrowserDevice(): Promise<FakeDevice> {
     keychainStorage: createLocalStorage('keychain:'),
     settingsStorage: createLocalStorage('settings:'),
   });
+  persistBiometricResult(device.biometrics);
+  return device;
+}
+
+/** Keeps the selected result across a reload, so that it applies to the prompt at launch. */
+function persistBiometricResult({ result }: FakeBiometrics): void {
+  const storedResult = localStorage.getItem(BIOMETRIC_RESULT_KEY);
+  result.set(BIOMETRIC_RESULTS.find(candidate => candidate === storedResult) ?? 'success');
+  result.subscribe(value => localStorage.setItem(BIOMETRIC_RESULT_KEY, value));
 }
 
 function createRunningClock(startTime: number): FakeClock {

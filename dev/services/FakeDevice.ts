@@ -1,12 +1,15 @@
 import axios, { type AxiosAdapter } from 'axios';
 import { createSettingsStore, type KeyValueStorage } from '../../src/services/createSettingsStore';
 import { createDatabase } from '../../src/services/database/createDatabase';
+import { KeychainTokenStore } from '../../src/services/KeychainTokenStore';
 import type { GitHubConfig, Services } from '../../src/types/services';
-import type { SqlExecutor } from '../../src/types/services/database';
+import type { SqlConnection } from '../../src/types/services/database';
 import type { AppStatus } from '../../src/types/services/platform';
 import { FAKE_CLIENT_ID } from '../github/clientId';
 import { FakeBackgroundScheduler } from './FakeBackgroundScheduler';
+import { FakeBiometrics } from './FakeBiometrics';
 import type { FakeClock } from './FakeClock';
+import { FakeImageCache } from './FakeImageCache';
 import { FakeKeychain } from './FakeKeychain';
 import { ObservableValue } from './ObservableValue';
 import { RecordingAlertNotifier } from './RecordingAlertNotifier';
@@ -14,7 +17,7 @@ import { RecordingAlertNotifier } from './RecordingAlertNotifier';
 /** What differs between the browser and Node. */
 export interface FakePlatform {
   clock: FakeClock;
-  connection: SqlExecutor;
+  connection: SqlConnection;
   githubUrl: string;
   httpAdapter: AxiosAdapter;
   keychainStorage: KeyValueStorage;
@@ -27,6 +30,8 @@ export class FakeDevice {
   readonly backgroundScheduler = new FakeBackgroundScheduler();
   readonly appStatus = new ObservableValue<AppStatus>('active');
   readonly isOnline = new ObservableValue(true);
+  readonly biometrics = new FakeBiometrics(this.appStatus);
+  readonly imageCache = new FakeImageCache();
   readonly keychain: FakeKeychain;
   readonly githubConfig: GitHubConfig;
   readonly openedUrls: string[] = [];
@@ -36,7 +41,7 @@ export class FakeDevice {
   requestTimeoutMs = 20_000;
 
   constructor(readonly platform: FakePlatform) {
-    this.keychain = new FakeKeychain(platform.keychainStorage);
+    this.keychain = new FakeKeychain(platform.keychainStorage, this.biometrics);
     this.githubConfig = {
       webUrl: platform.githubUrl,
       apiUrl: `${platform.githubUrl}/api`,
@@ -53,18 +58,22 @@ export class FakeDevice {
   /** Creates the services of one app process. */
   createServices(overrides: Partial<FakePlatform> = {}): Services {
     const { clock, connection, httpAdapter, settingsStorage } = { ...this.platform, ...overrides };
+    const database = createDatabase({
+      execute: (sql, parameters) =>
+        this.isDiskFull && sql.startsWith('INSERT')
+          ? Promise.reject(new Error('SQLITE_FULL: database or disk is full'))
+          : connection.execute(sql, parameters),
+      deleteFile: () => connection.deleteFile(),
+    });
     return {
       alertNotifier: this.alertNotifier,
       appState: { getStatus: this.appStatus.get, subscribe: this.appStatus.subscribe },
       backgroundScheduler: this.backgroundScheduler,
+      biometrics: this.biometrics,
       clipboard: { copyText: text => (this.clipboardText = text) },
       clock,
-      database: createDatabase({
-        execute: (sql, parameters) =>
-          this.isDiskFull && sql.startsWith('INSERT')
-            ? Promise.reject(new Error('SQLITE_FULL: database or disk is full'))
-            : connection.execute(sql, parameters),
-      }),
+      database,
+      databaseFile: database,
       githubConfig: this.githubConfig,
       haptics: { playToggleFeedback: () => (this.hapticFeedbackCount += 1) },
       httpClient: axios.create({
@@ -75,6 +84,7 @@ export class FakeDevice {
             ? httpAdapter(config)
             : Promise.reject(new Error('The device is offline.')),
       }),
+      imageCache: this.imageCache,
       links: {
         openUrl: async url => {
           this.openedUrls.push(url);
@@ -82,7 +92,7 @@ export class FakeDevice {
       },
       network: { isOnline: this.isOnline.get, subscribe: this.isOnline.subscribe },
       settingsStore: createSettingsStore(settingsStorage),
-      tokenStore: this.keychain,
+      tokenStore: new KeychainTokenStore(this.keychain),
     };
   }
 }

@@ -2,7 +2,7 @@ import type { Database as WasmDatabase, Sqlite3Static } from '@sqlite.org/sqlite
 import type { AxiosAdapter } from 'axios';
 import { setImmediate as waitForImmediate } from 'node:timers/promises';
 import type { Services } from '../../src/types/services';
-import type { SqlExecutor } from '../../src/types/services/database';
+import type { SqlConnection } from '../../src/types/services/database';
 import { createFakeGitHubServer, type FakeGitHubServer } from '../github/createFakeGitHubServer';
 import { FakeGitHub } from '../github/FakeGitHub';
 import type { FakeGitHubOptions } from '../github/model';
@@ -23,7 +23,7 @@ let sqliteModule: Promise<Sqlite3Static> | undefined;
 export class NodeEnvironment {
   readonly device: FakeDevice;
   /** Direct access to the device's database, outside any app process. */
-  readonly connection: SqlExecutor;
+  readonly connection: SqlConnection;
   /** Runs before each SQL statement of the app. */
   onStatement: ((sql: string) => void) | null = null;
   private appProcess = { isTerminated: false, requestCount: 0 };
@@ -74,6 +74,10 @@ export class NodeEnvironment {
           return appProcess.isTerminated
             ? new Promise(() => undefined)
             : this.connection.execute(sql, parameters);
+        },
+        deleteFile: async () => {
+          await blockIfTerminated();
+          await this.connection.deleteFile();
         },
       },
       async httpAdapter(config) {

@@ -19,6 +19,10 @@ export async function storeConnectedAccount({
     scopes: token.scope.split(','),
     connectedAt: clock.getTime() - 1,
   });
-  await tokenStore.writeCredentials({ accessToken: token.access_token });
+  await tokenStore.writeCredentials({
+    accessToken: token.access_token,
+    refreshToken: token.refresh_token,
+    expiresAt: token.expires_in && clock.getTime() + token.expires_in * 1000,
+  });
   return token.access_token;
 }

@@ -5,12 +5,14 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { useAppStatus } from '../hooks/useAppStatus';
+import { useIsBehindLock } from '../hooks/useIsBehindLock';
 import { useRegistrationCount } from '../hooks/useRegistrationCount';
 import { useServices } from '../hooks/useServices';
 import { BottomBarRegistryContext } from '../hooks/useToastClearance';
@@ -50,20 +52,26 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
 
 function ToastView({ toast, clearance }: { toast: Toast; clearance: number }): ReactElement {
   const { t } = useTranslation();
-  const { appState, clock } = useServices();
+  const { clock } = useServices();
   const dispatch = useAppDispatch();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isError = toast.kind === 'error';
-  const appStatus = useSyncExternalStore(appState.subscribe, appState.getStatus);
+  const appStatus = useAppStatus();
+  const isBehindLock = useIsBehindLock();
   // The queue can fail in the background, and that error waits for the user.
-  const isHeld = isError && appStatus !== 'active';
+  const isHeld = isError && (appStatus !== 'active' || isBehindLock);
+
+  useEffect(() => {
+    if (!isHeld && !isBehindLock) {
+      AccessibilityInfo.announceForAccessibility(toast.message);
+    }
+  }, [isBehindLock, isHeld, toast]);
 
   useEffect(() => {
     if (isHeld) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
     return clock.startTimer(
       () => dispatch(toastDismissed()),
       isError ? ERROR_DURATION_MS : UNDO_WINDOW_MS,

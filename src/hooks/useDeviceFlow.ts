@@ -1,23 +1,21 @@
 import { useEffect, useState } from 'react';
 import {
   DeviceFlowError,
+  pollForAccount,
   pollForCredentials,
   requestDeviceCode,
   type DeviceCode,
   type DeviceFlowFailure,
 } from '../services/github/auth/deviceFlow';
-import { fetchAccount } from '../services/github/auth/fetchAccount';
-import { GitHubError } from '../services/github/GitHubError';
+import { getConnectFailure, type ConnectFailure } from '../services/github/auth/getConnectFailure';
 import { connectAccount } from '../store/session/connectAccount';
 import { useAppDispatch } from './storeHooks';
 import { useServices } from './useServices';
 
-export type ConnectFailure = DeviceFlowFailure | 'network' | 'server' | 'storage';
-
 type DeviceFlowState =
   | { status: 'requesting' }
   | { status: 'waiting'; code: DeviceCode }
-  | { status: 'failed'; failure: ConnectFailure };
+  | { status: 'failed'; failure: DeviceFlowFailure | ConnectFailure };
 
 /** Runs the device flow while the calling component is mounted. */
 export function useDeviceFlow(): { state: DeviceFlowState; restartFlow(): void } {
@@ -34,13 +32,14 @@ export function useDeviceFlow(): { state: DeviceFlowState; restartFlow(): void }
       const code = await requestDeviceCode(services, signal);
       setState({ status: 'waiting', code });
       const credentials = await pollForCredentials(services, code, signal);
-      const account = await fetchAccount(services, credentials.accessToken, signal);
+      const account = await pollForAccount(services, credentials, signal);
       await dispatch(connectAccount(account, credentials));
     }
 
     runFlow().catch((error: unknown) => {
       if (!signal.aborted) {
-        setState({ status: 'failed', failure: getConnectFailure(error) });
+        const failure = error instanceof DeviceFlowError ? error.failure : getConnectFailure(error);
+        setState({ status: 'failed', failure });
       }
     });
     return () => abortController.abort();
@@ -53,14 +52,4 @@ export function useDeviceFlow(): { state: DeviceFlowState; restartFlow(): void }
       setAttemptNumber(attemptNumber + 1);
     },
   };
-}
-
-function getConnectFailure(error: unknown): ConnectFailure {
-  if (error instanceof DeviceFlowError) {
-    return error.failure;
-  }
-  if (error instanceof GitHubError) {
-    return error.failure === 'network' ? 'network' : 'server';
-  }
-  return 'storage';
 }

@@ -2,12 +2,15 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, useColorScheme } from 'react-native';
+import { LockGate } from '../components/lock/LockGate';
 import { ToastHost } from '../components/ToastHost';
 import { ScreenLayout } from '../components/ui/ScreenLayout';
 import { SheetHost } from '../components/ui/SheetHost';
 import { useAppSelector } from '../hooks/storeHooks';
 import { CrashScreen } from '../screens/CrashScreen';
+import { LockScreen } from '../screens/LockScreen';
 import { RecoveryScreen } from '../screens/RecoveryScreen';
+import { WipeScreen } from '../screens/WipeScreen';
 import { darkPalette, lightPalette, PaletteContext, usePalette } from '../theme';
 import { AppNavigator } from './AppNavigator';
 
@@ -26,14 +29,26 @@ export function AppRoot(): ReactElement {
 }
 
 function AppContent(): ReactElement {
-  const palette = usePalette();
   const { status, storageProblem } = useAppSelector(state => state.session);
   if (storageProblem) {
-    return <RecoveryScreen problem={storageProblem} />;
+    return (
+      <SheetHost>
+        <RecoveryScreen problem={storageProblem} />
+      </SheetHost>
+    );
   }
-  if (status === 'launching') {
-    return <ScreenLayout />;
+  if (status === 'wiping') {
+    return <WipeScreen />;
   }
+  return (
+    <LockGate lockScreen={<LockScreen />}>
+      {status === 'launching' ? <ScreenLayout /> : <AppScreens />}
+    </LockGate>
+  );
+}
+
+function AppScreens(): ReactElement {
+  const palette = usePalette();
   return (
     <NavigationContainer
       theme={palette.isDark ? DarkTheme : DefaultTheme}

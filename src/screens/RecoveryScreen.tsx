@@ -1,6 +1,7 @@
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DisconnectSheet } from '../components/account/DisconnectSheet';
 import { PillButton } from '../components/ui/PillButton';
 import { ScreenLayout } from '../components/ui/ScreenLayout';
 import { ScrollContent } from '../components/ui/ScrollContent';
@@ -10,8 +11,9 @@ import { launchApp } from '../store/session/launchApp';
 import type { StorageProblem } from '../store/session/sessionSlice';
 
 export function RecoveryScreen({ problem }: { problem: StorageProblem }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'account']);
   const dispatch = useAppDispatch();
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <ScreenLayout>
       <ScrollContent>
@@ -22,8 +24,14 @@ export function RecoveryScreen({ problem }: { problem: StorageProblem }): ReactE
           message={t(`recovery.${problem}.message`)}
         >
           <PillButton label={t('tryAgain')} onPress={() => dispatch(launchApp())} />
+          <PillButton
+            variant="plain"
+            label={t('account:startOver')}
+            onPress={() => setIsConfirming(true)}
+          />
         </StatusPanel>
       </ScrollContent>
+      {isConfirming && <DisconnectSheet onClose={() => setIsConfirming(false)} />}
     </ScreenLayout>
   );
 }

@@ -6,6 +6,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { WipeBanners } from '../components/account/WipeBanners';
 import { LANE_APPEARANCE } from '../components/laneAppearance';
 import { AppMark } from '../components/ui/AppMark';
 import { Banner } from '../components/ui/Banner';
@@ -34,6 +35,7 @@ export function WelcomeScreen(): ReactElement {
   const hasClientId = useServices().githubConfig.clientId !== null;
   return (
     <ScreenLayout>
+      <WipeBanners />
       <ScrollContent style={styles.content}>
         <View style={styles.introduction}>
           <AppMark size={88} />
@@ -72,6 +74,11 @@ export function WelcomeScreen(): ReactElement {
         ) : (
           <Banner icon={Info} color="orange" message={t('missingClientId')} />
         )}
+        <PillButton
+          variant={hasClientId ? 'plain' : 'primary'}
+          label={t('usePersonalToken')}
+          onPress={() => navigation.navigate('PersonalToken')}
+        />
       </ButtonFooter>
     </ScreenLayout>
   );

@@ -15,6 +15,7 @@ export interface KeyValueStorage {
 }
 
 const SETTINGS_KEY = 'settings';
+const WIPE_MARKER = JSON.stringify({ isWipePending: true });
 
 const storedSettingsSchema = v.pipe(
   v.string(),
@@ -33,5 +34,8 @@ export function createSettingsStore(storage: KeyValueStorage): SettingsStore {
     readSettings: async () =>
       v.parse(storedSettingsSchema, (await storage.getItem(SETTINGS_KEY)) ?? '{}'),
     writeSettings: settings => storage.setItem(SETTINGS_KEY, JSON.stringify(settings)),
+    markWipePending: () => storage.setItem(SETTINGS_KEY, WIPE_MARKER),
+    isWipePending: async () => (await storage.getItem(SETTINGS_KEY)) === WIPE_MARKER,
+    clearStorage: () => storage.clear(),
   };
 }

@@ -1,15 +1,15 @@
-import { combineSlices } from '@reduxjs/toolkit';
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { inboxViewSlice } from './inbox/inboxViewSlice';
 import { lockSlice } from './lock/lockSlice';
 import { rulesSlice } from './rules/rulesSlice';
-import { sessionSlice } from './session/sessionSlice';
+import { sessionSlice, wipeFinished } from './session/sessionSlice';
 import { actorListsSlice } from './settings/actorListsSlice';
 import { settingsSlice } from './settings/settingsSlice';
 import { syncSlice } from './sync/syncSlice';
 import { threadsSlice } from './threads/threadsSlice';
 import { toastSlice } from './toast/toastSlice';
 
-export const rootReducer = combineSlices(
+const combinedReducer = combineSlices(
   actorListsSlice,
   inboxViewSlice,
   lockSlice,
@@ -20,3 +20,13 @@ export const rootReducer = combineSlices(
   threadsSlice,
   toastSlice,
 );
+
+type CombinedState = ReturnType<typeof combinedReducer>;
+
+/** A wipe returns every slice to its initial state. */
+export function rootReducer(
+  state: CombinedState | undefined,
+  action: UnknownAction,
+): CombinedState {
+  return combinedReducer(wipeFinished.match(action) ? undefined : state, action);
+}

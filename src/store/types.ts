@@ -1,6 +1,7 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import type { SyncSession } from '../sync/createSyncSession';
 import type { Services } from '../types/services';
+import type { Unsubscribe } from '../types/services/platform';
 import type { rootReducer } from './rootReducer';
 
 export type RootState = ReturnType<typeof rootReducer>;
@@ -12,6 +13,8 @@ export interface Runtime {
   session: SyncSession | null;
   /** Shared by every caller of `launchApp`. */
   launch: Promise<void> | null;
+  /** Made by the first `launchApp`, and kept for the life of the process. */
+  appStateSubscription?: Unsubscribe;
   /** The action of the current toast's Undo button. */
   undo?: AppThunk<unknown>;
 }

@@ -1,5 +1,29 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Building from 'lucide-react-native/icons/building';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Sheet } from '../ui/Sheet';
+import { GitHubSettingsRow } from './GitHubSettingsRow';
 
-export function MissingNotificationsSheet(_props: { onClose(): void }): ReactElement | null {
-  return null;
+const CAUSES = [
+  { name: 'sso', page: 'tokens', icon: ShieldAlert, color: 'orange' },
+  { name: 'approval', page: 'appAccess', icon: Building, color: 'purple' },
+  { name: 'delivery', page: 'notifications', icon: BellOff, color: 'blue' },
+] as const;
+
+export function MissingNotificationsSheet({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useTranslation('account', { keyPrefix: 'missing' });
+  return (
+    <Sheet title={t('title')} onClose={onClose}>
+      {CAUSES.map(({ name, ...rowProps }) => (
+        <GitHubSettingsRow
+          key={name}
+          {...rowProps}
+          title={t(`${name}.title`)}
+          detail={t(`${name}.detail`)}
+        />
+      ))}
+    </Sheet>
+  );
 }

@@ -1,21 +1,24 @@
 import type { Account } from '../../types/account';
 import type { SqlExecutor } from '../../types/services/database';
 import { readSingleRow, writeSingleRow } from './jsonRows';
+import { listTables } from './listTables';
 
-/** Tables whose rows belong to the connected account, as opposed to the user's configuration. */
-const ACCOUNT_DATA_TABLES = ['mutation_queue', 'notifications', 'pr_cache', 'sync_state'];
+/** The user's own configuration. The rows of every other table belong to the connected account. */
+const CONFIGURATION_TABLES = ['actor_lists', 'rules'];
 
 export function readAccount(executor: SqlExecutor): Promise<Account | null> {
   return readSingleRow(executor, 'account');
 }
 
-/** Stores `account`, and deletes the data of a different previous account. */
-export async function replaceAccount(transaction: SqlExecutor, account: Account): Promise<void> {
+/** Stores `account`. Resolves with true when it deleted the data of a different previous account. */
+export async function replaceAccount(transaction: SqlExecutor, account: Account): Promise<boolean> {
   const previousAccount = await readAccount(transaction);
-  if (previousAccount?.id !== account.id) {
-    for (const table of ACCOUNT_DATA_TABLES) {
+  const isDifferentAccount = previousAccount !== null && previousAccount.id !== account.id;
+  if (isDifferentAccount) {
+    for (const table of await listTables(transaction, CONFIGURATION_TABLES)) {
       await transaction.execute(`DELETE FROM ${table}`);
     }
   }
   await writeSingleRow(transaction, 'account', account);
+  return isDifferentAccount;
 }

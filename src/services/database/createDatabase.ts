@@ -1,11 +1,12 @@
 import { Mutex } from 'async-mutex';
-import type { Database, SqlExecutor } from '../../types/services/database';
+import type { Database, DatabaseFile, SqlConnection } from '../../types/services/database';
 
 /** Serializes access to one SQLite connection, so no statement joins another caller's transaction. */
-export function createDatabase(connection: SqlExecutor): Database {
+export function createDatabase(connection: SqlConnection): Database & DatabaseFile {
   const mutex = new Mutex();
   return {
     execute: (sql, parameters) => mutex.runExclusive(() => connection.execute(sql, parameters)),
+    deleteFile: () => mutex.runExclusive(() => connection.deleteFile()),
     runTransaction: operation =>
       mutex.runExclusive(async () => {
         await connection.execute('BEGIN IMMEDIATE');

@@ -1,5 +1,7 @@
 import { replaceAccount } from '../../services/database/accountRepository';
+import { migrateDatabase } from '../../services/database/migrations';
 import type { Account, Credentials } from '../../types/account';
+import { toastDismissed } from '../toast/toastSlice';
 import type { AppThunk } from '../types';
 import { signedOut } from './sessionSlice';
 import { startSession, stopSession } from './startSession';
@@ -9,16 +11,36 @@ import { startSession, stopSession } from './startSession';
  * `credentials` into its actions.
  */
 export function connectAccount(account: Account, credentials: Credentials): AppThunk {
-  return async (dispatch, _getState, { services }) => {
+  return async (dispatch, _getState, { services: { tokenStore } }) => {
     dispatch(stopSession());
     try {
-      // The account comes first, so that a token is never stored beside another account's queue.
-      await services.database.runTransaction(transaction => replaceAccount(transaction, account));
-      await services.tokenStore.writeCredentials(credentials);
+      // In this order, a token is never stored beside another account's queue.
+      await tokenStore.deleteCredentials();
+      await dispatch(storeAccount(account));
+      await tokenStore.writeCredentials(credentials);
       await dispatch(startSession(account));
     } catch (error) {
       dispatch(signedOut());
       throw error;
+    }
+  };
+}
+
+function storeAccount(account: Account): AppThunk {
+  return async (dispatch, _getState, { services }) => {
+    const { alertNotifier, database, imageCache, settingsStore } = services;
+    // A wipe leaves no tables.
+    await migrateDatabase(database);
+    const isDifferentAccount = await database.runTransaction(transaction =>
+      replaceAccount(transaction, account),
+    );
+    if (isDifferentAccount) {
+      dispatch(toastDismissed());
+      await Promise.allSettled([alertNotifier.clearNotifications(), imageCache.clearImages()]);
+    }
+    // The retry of an incomplete wipe would delete the new account at the next launch.
+    if (await settingsStore.isWipePending()) {
+      await settingsStore.clearStorage();
     }
   };
 }

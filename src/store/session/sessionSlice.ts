@@ -1,15 +1,23 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Account } from '../../types/account';
+import type { Account, RevocationResult } from '../../types/account';
 
 export type StorageProblem = 'unreadable' | 'newerSchema';
 
 interface SessionState {
-  status: 'launching' | 'signedOut' | 'active' | 'expired';
+  /** With the lock on, `launching` lasts until the first unlock. */
+  status: 'launching' | 'signedOut' | 'active' | 'expired' | 'wiping';
   account: Account | null;
   storageProblem: StorageProblem | null;
+  /** The outcome of the wipe that led to `signedOut`. `revocation` is null until GitHub responds. */
+  lastWipe: { isComplete: boolean; revocation: RevocationResult | null } | null;
 }
 
-const initialState: SessionState = { status: 'launching', account: null, storageProblem: null };
+const initialState: SessionState = {
+  status: 'launching',
+  account: null,
+  storageProblem: null,
+  lastWipe: null,
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -24,10 +32,34 @@ export const sessionSlice = createSlice({
     sessionExpired(state) {
       state.status = 'expired';
     },
+    storageOpened(state) {
+      state.storageProblem = null;
+    },
     launchFailed(state, action: PayloadAction<StorageProblem>) {
       state.storageProblem = action.payload;
+    },
+    wipeStarted: (): SessionState => ({ ...initialState, status: 'wiping' }),
+    /** The root reducer also resets every other slice. */
+    wipeFinished: (_state, action: PayloadAction<{ isComplete: boolean }>): SessionState => ({
+      ...initialState,
+      status: 'signedOut',
+      lastWipe: { ...action.payload, revocation: null },
+    }),
+    revocationSettled({ lastWipe }, action: PayloadAction<RevocationResult>) {
+      if (lastWipe) {
+        lastWipe.revocation = action.payload;
+      }
     },
   },
 });
 
-export const { signedOut, sessionStarted, sessionExpired, launchFailed } = sessionSlice.actions;
+export const {
+  signedOut,
+  sessionStarted,
+  sessionExpired,
+  storageOpened,
+  launchFailed,
+  wipeStarted,
+  wipeFinished,
+  revocationSettled,
+} = sessionSlice.actions;

@@ -1,6 +1,8 @@
 import type { AxiosInstance } from 'axios';
 import type { AlertNotifier } from './alertNotifier';
-import type { Database } from './database';
+import type { BiometricAuthenticator } from './biometricAuthenticator';
+import type { Database, DatabaseFile } from './database';
+import type { ImageCache } from './imageCache';
 import type {
   AppStateMonitor,
   BackgroundScheduler,
@@ -25,12 +27,15 @@ export interface Services {
   alertNotifier: AlertNotifier;
   appState: AppStateMonitor;
   backgroundScheduler: BackgroundScheduler;
+  biometrics: BiometricAuthenticator;
   clipboard: ClipboardWriter;
   clock: Clock;
   database: Database;
+  databaseFile: DatabaseFile;
   githubConfig: GitHubConfig;
   haptics: Haptics;
   httpClient: AxiosInstance;
+  imageCache: ImageCache;
   links: LinkOpener;
   network: NetworkMonitor;
   settingsStore: SettingsStore;

@@ -1,12 +1,15 @@
 import * as v from 'valibot';
-import type { Credentials } from '../../../types/account';
+import type { Account, Credentials } from '../../../types/account';
 import type { Services } from '../../../types/services';
 import { waitForDelay } from '../../cancellation';
 import { isFailure } from '../GitHubError';
+import { exchangeGrant } from './exchangeGrant';
+import { fetchAccount } from './fetchAccount';
 import { sendOAuthRequest, type OAuthErrorBody } from './sendOAuthRequest';
 
 export const REQUIRED_SCOPES = ['notifications', 'repo'];
 const SLOW_DOWN_INCREMENT_SEC = 5;
+const ACCOUNT_RETRY_DELAY_MS = 5000;
 
 export interface DeviceCode {
   deviceCode: string;
@@ -39,11 +42,6 @@ const deviceCodeSchema = v.object({
   expires_in: v.number(),
   interval: v.number(),
 });
-
-const credentialsSchema = v.pipe(
-  v.object({ access_token: v.string() }),
-  v.transform((body): Credentials => ({ accessToken: body.access_token })),
-);
 
 export async function requestDeviceCode(
   services: Services,
@@ -102,16 +100,30 @@ async function requestCredentials(
     grant_type: 'urn:ietf:params:oauth:grant-type:device_code',
   };
   try {
-    return await sendOAuthRequest(
-      services,
-      { path: '/login/oauth/access_token', fields, schema: credentialsSchema },
-      signal,
-    );
+    return await exchangeGrant(services, fields, signal);
   } catch (error) {
     // The system closes the app's sockets while the user is in the browser.
     if (isFailure(error, 'network', 'server')) {
       return { error: 'authorization_pending' };
     }
     throw error;
+  }
+}
+
+/** The device code is spent once it is approved, so a lost response must not discard its token. */
+export async function pollForAccount(
+  services: Services,
+  { accessToken }: Credentials,
+  signal: AbortSignal,
+): Promise<Account> {
+  while (true) {
+    try {
+      return await fetchAccount(services, accessToken, signal);
+    } catch (error) {
+      if (!isFailure(error, 'network', 'server')) {
+        throw error;
+      }
+    }
+    await waitForDelay(services.clock, ACCOUNT_RETRY_DELAY_MS, signal);
   }
 }

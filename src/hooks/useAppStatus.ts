@@ -1,0 +1,8 @@
+import { useSyncExternalStore } from 'react';
+import type { AppStatus } from '../types/services/platform';
+import { useServices } from './useServices';
+
+export function useAppStatus(): AppStatus {
+  const { appState } = useServices();
+  return useSyncExternalStore(appState.subscribe, appState.getStatus);
+}
