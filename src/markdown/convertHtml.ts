@@ -37,7 +37,7 @@ function extendInherited(inherited: Inherited, element: HtmlElement): Inherited 
   const { formats = [], href, alignment } = inherited;
   const { tagName, attributes, hasEndTag } = element;
   const format = hasEndTag ? FORMAT_BY_TAG.get(tagName) : undefined;
-  const ownHref = tagName === 'a' ? attributes.href?.trim() : undefined;
+  const ownHref = tagName === 'a' && hasEndTag ? attributes.href?.trim() : undefined;
   // markdown-it states the alignment of a column as a style.
   const ownAlignment =
     attributes.align?.toLowerCase() ?? attributes.style?.replace('text-align:', '');
@@ -88,11 +88,12 @@ function convertElement(element: HtmlElement, inherited: Inherited): MarkdownNod
 
 function convertCodeBlock(pre: HtmlElement): MarkdownNode {
   const className = findChildren(pre, 'code')[0]?.attributes.class;
-  const language = className?.startsWith(LANGUAGE_CLASS_PREFIX)
+  const infoString = className?.startsWith(LANGUAGE_CLASS_PREFIX)
     ? className.slice(LANGUAGE_CLASS_PREFIX.length)
     : pre.attributes.lang;
+  const language = infoString?.trim().toLowerCase().split(/[\s,]/)[0];
   const code = getTextContent(pre).replace(/^\n+/, '').trimEnd();
-  return createLeaf('codeBlock', code, { language: language?.toLowerCase() });
+  return createLeaf('codeBlock', code, { language });
 }
 
 function convertBlockquote(blockquote: HtmlElement, inherited: Inherited): MarkdownNode {

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import MarkdownIt from 'markdown-it';
 import { full as emojiPlugin } from 'markdown-it-emoji';
 import { createLeaf, type MarkdownNode, type NodeAttributes } from './nodes';
@@ -8,13 +9,16 @@ const SHORTCODE_PATTERN = /\B:[\w+-]{1,50}:|:[\w+-]{1,50}:\B/g;
 const MENTION = String.raw`@([a-z\d][\w-]{0,38})(?:/([\w-]+))?`;
 const ISSUE_REFERENCE = String.raw`([\w-]{1,39}/[\w.-]{1,100})?#(\d+)\b`;
 const WWW_ADDRESS = String.raw`www\.[\w-]+\.[^\s<>()]*[\w/]`;
+const EMAIL_ADDRESS = String.raw`\w[\w.+-]{0,63}@(?:[\w-]+\.)+[a-z]{2,}\b`;
 const REFERENCE_PATTERN = new RegExp(
-  String.raw`(?<![\w/-])(?:${MENTION}|${ISSUE_REFERENCE}|${WWW_ADDRESS})`,
+  String.raw`(?<![\w/-])(?:${MENTION}|${ISSUE_REFERENCE}|(${EMAIL_ADDRESS})|${WWW_ADDRESS})`,
   'gi',
 );
-const REFERENCE_MARKERS = ['@', '#', 'www.'];
+/** Rules out most text faster than `REFERENCE_PATTERN`. */
+const REFERENCE_MARKER = /[@#]|www\./;
 
 const emojiParser = new MarkdownIt('zero').use(emojiPlugin, { shortcuts: {} });
+const convertShortcode = memoize((shortcode: string) => emojiParser.renderInline(shortcode));
 
 /**
  * Converts the text between two tags to `text` nodes, with emoji, mentions and issue references.
@@ -26,16 +30,14 @@ export function convertText(htmlText: string, inherited: NodeAttributes): Markdo
   }
   const collapsedText = htmlText.replace(/[ \t\n]{2,}|[\t\n]/g, ' ');
   const text = collapsedText === inherited.href ? collapsedText : replaceShortcodes(collapsedText);
-  if (inherited.href || !REFERENCE_MARKERS.some(marker => text.includes(marker))) {
+  if (inherited.href || !REFERENCE_MARKER.test(text)) {
     return [createLeaf('text', text, inherited)];
   }
   return linkReferences(text, inherited);
 }
 
 function replaceShortcodes(text: string): string {
-  return text.includes(':')
-    ? text.replace(SHORTCODE_PATTERN, shortcode => emojiParser.renderInline(shortcode))
-    : text;
+  return text.includes(':') ? text.replace(SHORTCODE_PATTERN, convertShortcode) : text;
 }
 
 function linkReferences(text: string, inherited: NodeAttributes): MarkdownNode[] {
@@ -57,12 +59,13 @@ function linkReferences(text: string, inherited: NodeAttributes): MarkdownNode[]
   return nodes;
 }
 
-function getReferenceHref([reference, login, team, repo, issueNumber]: RegExpExecArray): string {
+function getReferenceHref(match: RegExpExecArray): string {
+  const [reference, login, team, repo, issueNumber, emailAddress] = match;
   if (login) {
     return team ? `/orgs/${login}/teams/${team}` : `/${login}`;
   }
   if (issueNumber) {
     return `${repo ? `/${repo}` : '..'}/issues/${issueNumber}`;
   }
-  return `https://${reference}`;
+  return emailAddress ? `mailto:${emailAddress}` : `https://${reference}`;
 }

@@ -6,7 +6,10 @@ export const LINE_BREAK = '\n';
 
 /** Wraps each run of `text` and `image` nodes in blocks. Blocks in `nodes` pass through. */
 export function groupIntoBlocks(nodes: MarkdownNode[], alignment?: Alignment): MarkdownNode[] {
-  return groupConsecutive(nodes, node => node.type === 'text' || isImage(node)).flatMap(
+  if (nodes.every(isText)) {
+    return wrapInParagraph(nodes, alignment);
+  }
+  return groupConsecutive(nodes, node => isText(node) || isImage(node)).flatMap(
     ({ key: isInline, items }) => (isInline ? wrapInlineNodes(items, alignment) : items),
   );
 }
@@ -26,14 +29,17 @@ function wrapInlineNodes(nodes: MarkdownNode[], alignment?: Alignment): Markdown
 
 /** Returns no paragraph when `textNodes` is only whitespace. */
 function wrapInParagraph(textNodes: MarkdownNode[], alignment?: Alignment): MarkdownNode[] {
-  if (textNodes.every(node => node.content.trim() === '')) {
-    return [];
+  const children = collapseWhitespace(textNodes);
+  return children.length > 0 ? [createNode('paragraph', wrapInLinks(children), { alignment })] : [];
+}
+
+function wrapInLinks(textNodes: MarkdownNode[]): MarkdownNode[] {
+  if (!textNodes.some(getHref)) {
+    return textNodes;
   }
-  const children = groupConsecutive(
-    collapseWhitespace(textNodes),
-    node => node.attributes.href,
-  ).flatMap(({ key: href, items }) => (href ? [createNode('link', items, { href })] : items));
-  return [createNode('paragraph', children, { alignment })];
+  return groupConsecutive(textNodes, getHref).flatMap(({ key: href, items }) =>
+    href ? createNode('link', items, { href }) : items,
+  );
 }
 
 /** Removes the whitespace that a browser would not show: repeated, after a break, and at both ends. */
@@ -60,6 +66,14 @@ function collapseWhitespace(textNodes: MarkdownNode[]): MarkdownNode[] {
   return [];
 }
 
+function isText(node: MarkdownNode): boolean {
+  return node.type === 'text';
+}
+
 function isImage(node: MarkdownNode): boolean {
   return node.type === 'image';
+}
+
+function getHref(node: MarkdownNode): string | undefined {
+  return node.attributes.href;
 }

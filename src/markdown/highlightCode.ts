@@ -1,7 +1,9 @@
 import highlighter from 'highlight.js/lib/core';
 import { findGrammar } from './grammars';
 import { groupConsecutive } from './groupConsecutive';
-import { parseHtml, type HtmlNode } from './htmlTree';
+import type { HtmlNode } from './htmlTree';
+import { MAX_HIGHLIGHT_LINE_LENGTH } from './limits';
+import { parseHtml } from './readHtml';
 
 export type TokenKind = 'plain' | 'keyword' | 'string' | 'constant' | 'name' | 'comment';
 
@@ -33,10 +35,10 @@ const KIND_BY_CLASS_NAME: Record<string, TokenKind> = {
   'hljs-subst': 'plain',
 };
 
-/** Null when `language` has no grammar. A grammar is registered on its first use. */
+/** Null when `language` has no grammar or a line is too long. Registers a grammar on first use. */
 export function highlightCode(code: string, language: string): CodeToken[] | null {
   const grammar = findGrammar(language);
-  if (!grammar) {
+  if (!grammar || code.split('\n').some(line => line.length > MAX_HIGHLIGHT_LINE_LENGTH)) {
     return null;
   }
   if (!highlighter.getLanguage(grammar.name)) {

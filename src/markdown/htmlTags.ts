@@ -43,8 +43,11 @@ export const BLOCK_TAGS = new Set([
   ...['pre', 'section', 'summary', 'td', 'th', 'tr'],
 ]);
 
+export const VOID_TAGS = new Set(['br', 'hr', 'img', 'input', 'source']);
+
 export const SUPPORTED_TAGS = new Set([
   ...BLOCK_TAGS,
   ...FORMAT_BY_TAG.keys(),
-  ...['a', 'br', 'img', 'input', 'picture', 'source', 'video'],
+  ...VOID_TAGS,
+  ...['a', 'picture', 'span', 'video'],
 ]);

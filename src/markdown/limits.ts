@@ -9,3 +9,6 @@ export const MAX_ELEMENT_COUNT = 10_000;
 
 /** A code block with more characters is not highlighted. */
 export const MAX_HIGHLIGHT_LENGTH = 8000;
+
+/** A code block with a longer line is not highlighted, because grammars backtrack within a line. */
+export const MAX_HIGHLIGHT_LINE_LENGTH = 240;

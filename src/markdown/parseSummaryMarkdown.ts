@@ -1,5 +1,6 @@
 import MarkdownIt from 'markdown-it';
-import { parseHtml, type HtmlNode } from './htmlTree';
+import { buildHtmlTree } from './buildHtmlTree';
+import type { HtmlNode } from './htmlTree';
 
 const inlineParser = new MarkdownIt('zero').enable(['backticks', 'emphasis', 'link']);
 
@@ -12,6 +13,6 @@ const MARKDOWN_SYNTAX = /`|\]\(http|(?:^|\s)\*\*[^\s/.*]/;
  */
 export function parseSummaryMarkdown(node: HtmlNode): HtmlNode[] {
   return typeof node === 'string' && MARKDOWN_SYNTAX.test(node)
-    ? parseHtml(inlineParser.renderInline(node))
+    ? buildHtmlTree(inlineParser.parseInline(node, {}))
     : [node];
 }
