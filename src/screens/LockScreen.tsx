@@ -1,10 +1,9 @@
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { DisconnectSheet } from '../components/account/DisconnectSheet';
 import { AppMark } from '../components/ui/AppMark';
-import { ButtonFooter } from '../components/ui/ButtonFooter';
 import { Label } from '../components/ui/Label';
 import { PillButton } from '../components/ui/PillButton';
 import { ScreenLayout } from '../components/ui/ScreenLayout';
@@ -37,40 +36,47 @@ export function LockScreen(): ReactElement {
 
   return (
     <ScreenLayout>
-      <ScrollContent style={styles.content}>
-        <AppMark size={72} />
-        <Label role="heading" variant="title" isCentered style={styles.title}>
-          {t('screen.title')}
-        </Label>
-        <Label aria-live="polite" color="labelSecondary" isCentered>
-          {hasFailed ? failureMessage : t('screen.instruction')}
-        </Label>
+      <ScrollContent>
+        <View style={styles.message}>
+          <AppMark size={72} />
+          <Label role="heading" variant="title" isCentered style={styles.title}>
+            {t('screen.title')}
+          </Label>
+          <Label aria-live="polite" color="labelSecondary" isCentered>
+            {hasFailed ? failureMessage : t('screen.instruction')}
+          </Label>
+        </View>
+        <View style={styles.buttons}>
+          {hasFailed && (
+            <>
+              <PillButton
+                icon={ScanFace}
+                label={t('common:retry')}
+                onPress={() => dispatch(unlockApp())}
+              />
+              <PillButton
+                variant="plain"
+                label={t('account:disconnect.action')}
+                onPress={() => setIsConfirming(true)}
+              />
+            </>
+          )}
+        </View>
       </ScrollContent>
-      {hasFailed && (
-        <ButtonFooter>
-          <PillButton
-            icon={ScanFace}
-            label={t('common:retry')}
-            onPress={() => dispatch(unlockApp())}
-          />
-          <PillButton
-            variant="plain"
-            label={t('account:disconnect.action')}
-            onPress={() => setIsConfirming(true)}
-          />
-        </ButtonFooter>
-      )}
       {hasFailed && isConfirming && <DisconnectSheet onClose={() => setIsConfirming(false)} />}
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
+  message: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space[8],
-    paddingHorizontal: space[24],
+    padding: space[12],
   },
   title: { marginTop: space[12] },
+  // The height of both buttons, so that the message does not move when they appear.
+  buttons: { minHeight: 108, gap: space[8] },
 });
