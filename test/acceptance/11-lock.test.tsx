@@ -1,0 +1,21 @@
+import { device, github } from '../support/environment';
+import { backgroundAndReturn, queryInbox, queryLockScreen } from '../support/privacyActions';
+import { launchConnected, press, queryRow } from '../support/renderedApp';
+
+test('failed biometrics keep the inbox hidden after a return from the background', async () => {
+  github.addThread({ title: 'Retry payments' });
+  await launchConnected();
+  await press('Settings');
+  await press('Biometric lock', 'switch');
+  await press(/^Lock after/);
+  await press('Immediately', 'radio');
+  await press('Back');
+  expect(queryRow('Retry payments')).toBeVisible();
+  device.biometrics.result.set('failure');
+
+  await backgroundAndReturn();
+
+  expect(queryLockScreen()).toBeVisible();
+  expect(queryInbox()).toBeNull();
+  expect(queryRow('Retry payments')).toBeNull();
+});

@@ -1,0 +1,15 @@
+import { device, github } from '../support/environment';
+import { disconnectInSettings, queryWelcome } from '../support/privacyActions';
+import { launchConnected } from '../support/renderedApp';
+import { getTableNames } from '../support/storedData';
+
+test('a disconnect shows Welcome, and leaves no token and an empty database', async () => {
+  github.addThread();
+  await launchConnected();
+
+  await disconnectInSettings();
+
+  expect(queryWelcome()).toBeVisible();
+  expect(await device.keychain.listItems()).toEqual([]);
+  expect(getTableNames()).toEqual([]);
+});

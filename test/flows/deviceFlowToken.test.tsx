@@ -1,0 +1,40 @@
+import {
+  clock,
+  device,
+  findRequests,
+  github,
+  HOUR,
+  SECOND,
+  TOKEN_REQUEST,
+} from '../support/environment';
+import { queryInbox } from '../support/privacyActions';
+import { advanceClock, answerDeviceCode, launch, press } from '../support/renderedApp';
+
+beforeEach(async () => {
+  await launch();
+  await press('Connect account');
+});
+
+test.each(['connectionReset', 503])(
+  'keeps the granted token when /user fails with %s',
+  async fault => {
+    github.traffic.addFault(/^GET \/api\/user$/, fault, 1);
+    await answerDeviceCode('approved');
+
+    await advanceClock(5 * SECOND);
+
+    expect(queryInbox()).toBeOnTheScreen();
+    expect(findRequests(TOKEN_REQUEST)).toHaveLength(1);
+  },
+);
+
+test('stores the refresh token and the expiry of an expiring token', async () => {
+  github.options.tokensExpire = true;
+
+  await answerDeviceCode('approved');
+
+  expect(await device.keychain.readCredentials()).toMatchObject({
+    refreshToken: expect.stringMatching(/^ghr_/),
+    expiresAt: clock.getTime() + 8 * HOUR,
+  });
+});
