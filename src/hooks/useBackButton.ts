@@ -1,16 +1,20 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `isEnabled`, Android's back button calls `onBack` and does not navigate. */
+/**
+ * While `isEnabled`, Android's back button calls `onBack` and does not navigate. The handler that
+ * was enabled last has priority.
+ */
 export function useBackButton(isEnabled: boolean, onBack: () => void): void {
+  const handleBack = useEffectEvent(onBack);
   useEffect(() => {
     if (!isEnabled || Platform.OS !== 'android') {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
+      handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled, onBack]);
+  }, [isEnabled]);
 }

@@ -1,5 +1,6 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
 import type { Services } from '../types/services';
+import { createSystemIntegrationMiddleware } from './alerts/createSystemIntegrationMiddleware';
 import { rootReducer } from './rootReducer';
 import type { AppDispatch, RootState, Runtime } from './types';
 
@@ -18,7 +19,7 @@ function createStore(services: Services): AppStore {
         // Both checks visit every cached thread on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(createSystemIntegrationMiddleware(services)),
   });
 }
 

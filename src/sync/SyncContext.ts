@@ -8,6 +8,8 @@ import type { MutationKind } from '../types/toggle';
 export interface SyncListener {
   onThreadsSaved(threads: Thread[]): void;
   onThreadsDeleted(threadIds: string[]): void;
+  /** A sync has stored all of its threads. It waits for the result, and so does the queue. */
+  onThreadsImported(): Promise<void>;
   onSyncStateSaved(syncState: SyncState): void;
   /** Null when no sync is running. */
   onProgressChanged(progress: SyncProgress | null): void;

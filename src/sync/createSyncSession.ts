@@ -10,12 +10,17 @@ import type { SyncContext, SyncListener } from './SyncContext';
 import { SyncScheduler } from './SyncScheduler';
 import { updateThreads } from './updateThreads';
 
+/** At one write per second, this fits in the half minute that a background task can rely on. */
+const BACKGROUND_WRITE_COUNT = 20;
+
 /** Everything that runs on behalf of the connected account. It does not depend on React. */
 export interface SyncSession {
   context: SyncContext;
   scheduler: SyncScheduler;
   /** Resolves once `changes` and their queue rows are stored. GitHub follows later. */
   saveManualChanges(changes: ManualChange[]): Promise<void>;
+  /** Does one round of everything that timers do while the app is open. */
+  runBackgroundWork(): Promise<void>;
   /** Cancels all requests and timers. A response that arrives later writes nothing. */
   stop(): void;
 }
@@ -75,6 +80,11 @@ export function createSyncSession(
       );
       void snoozeMonitor.checkSnoozes();
       void mutationSender.drainQueue();
+    },
+    async runBackgroundWork() {
+      await snoozeMonitor.checkSnoozes();
+      await scheduler.requestSync('interval');
+      await mutationSender.sendBatch(BACKGROUND_WRITE_COUNT);
     },
     stop() {
       abortController.abort();

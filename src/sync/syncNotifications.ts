@@ -42,6 +42,7 @@ export async function syncNotifications(context: SyncContext, mode: SyncMode): P
     pendingListing.then(({ threads }) => importer.importThreads(threads)),
   ]);
   const enrichmentError = await importer.finishImport();
+  await context.listener.onThreadsImported();
 
   const listing = await pendingListing;
   if (mode !== 'poll') {
@@ -80,6 +81,7 @@ function getListingState(
   return {
     lastModified: firstPage.lastModified ?? previous.lastModified,
     lastServerTime: firstPage.serverTime,
+    backlogUntil: previous.backlogUntil ?? firstPage.serverTime,
     isTruncated: listing.isTruncated || (isPoll && previous.isTruncated),
     hasPartialSsoResults: listing.hasPartialSsoResults || (isPoll && previous.hasPartialSsoResults),
   };

@@ -6,6 +6,11 @@ export const cornerRadius = { control: 8, card: 12, sheet: 16, pill: 999 } as co
 
 export const MIN_TOUCH_SIZE = 44;
 
+/** The height above the bottom inset that a one-line toast occupies, with its margins. */
+export const TOAST_CLEARANCE = 76;
+
+export const FLOATING_SHADOW = '0 4px 16px rgba(0, 0, 0, 0.2)';
+
 /** Text in a bar of fixed height scales up to this factor. Content scales without a limit. */
 export const BAR_FONT_SCALE_LIMIT = 1.3;
 

@@ -18,6 +18,8 @@ export function createThread(listed: ListedThread, fetchedAt: number): Thread {
     signals: deriveListingSignals(listed),
     initiallyReadUntil: listed.lastReadAt ?? (listed.unreadRemote ? 0 : listed.updatedAt),
     dismissedUntil: 0,
+    requestsAnnouncedUntil: 0,
+    isAlertRaised: false,
   };
 }
 

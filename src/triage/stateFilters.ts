@@ -1,4 +1,5 @@
 import type { Notification } from '../types/notification';
+import { isArchivedByUser } from './threadState';
 
 export const STATE_FILTERS = ['active', 'snoozed', 'muted', 'archived', 'collapsed'] as const;
 export type StateFilter = (typeof STATE_FILTERS)[number];
@@ -20,4 +21,15 @@ export function getStateFilter({
     return 'muted';
   }
   return collapsed ? 'collapsed' : 'active';
+}
+
+/** True when `notification` would be in Active without the rules. */
+export function isHiddenByRule(notification: Notification): boolean {
+  const { archived, collapsed, manualMuted, muted, snoozedUntil } = notification;
+  return (
+    (archived || muted || collapsed) &&
+    !isArchivedByUser(notification) &&
+    !manualMuted &&
+    snoozedUntil === null
+  );
 }

@@ -3,7 +3,7 @@ export type RequestFailure =
 
 export type SyncFailure = RequestFailure | 'storage';
 
-/** Times are epoch milliseconds on the device's clock, except `lastServerTime`. */
+/** Times are epoch milliseconds on the device's clock, unless stated otherwise. */
 export interface SyncState {
   lastModified: string | null;
   pollIntervalSec: number;
@@ -12,6 +12,8 @@ export interface SyncState {
   lastFullSyncAt: number | null;
   /** GitHub's clock at the start of the last stored listing. */
   lastServerTime: number | null;
+  /** GitHub's clock at the first sync. Earlier activity raises no local notification. */
+  backlogUntil: number | null;
   rateLimitedUntil: number | null;
   /** The account has more threads than the page limit admits. */
   isTruncated: boolean;
@@ -25,6 +27,7 @@ export const INITIAL_SYNC_STATE: SyncState = {
   lastError: null,
   lastFullSyncAt: null,
   lastServerTime: null,
+  backlogUntil: null,
   rateLimitedUntil: null,
   isTruncated: false,
   hasPartialSsoResults: false,

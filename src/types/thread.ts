@@ -80,4 +80,7 @@ export interface Thread extends ListedThread, ManualState {
   initiallyReadUntil: number;
   /** Requests up to this time were dismissed by an archive. */
   dismissedUntil: number;
+  /** Requests up to this time have had their chance of a local notification. */
+  requestsAnnouncedUntil: number;
+  isAlertRaised: boolean;
 }

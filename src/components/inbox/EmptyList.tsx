@@ -1,3 +1,4 @@
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
@@ -9,6 +10,7 @@ import { LANE_APPEARANCE } from '../laneAppearance';
 import { SkeletonRows } from '../ui/SkeletonRows';
 import { StatusPanel } from '../ui/StatusPanel';
 import { TextButton } from '../ui/TextButton';
+import { ClearedItemsLink } from './ClearedItemsLink';
 import { STATE_FILTER_APPEARANCE } from './stateFilterAppearance';
 import { SyncProgressLine } from './SyncProgressLine';
 
@@ -16,16 +18,26 @@ export function EmptyList(): ReactElement {
   const { t } = useTranslation('inbox');
   const dispatch = useAppDispatch();
   const now = useCurrentTime();
-  const { lane, stateFilter } = useAppSelector(state => state.inboxView);
+  const { lane, filter, search } = useAppSelector(state => state.inboxView);
   const lastSyncAt = useAppSelector(state => state.sync.lastSyncAt);
   const firstSyncProgress = useAppSelector(selectFirstSyncProgress);
 
-  if (stateFilter !== 'active') {
+  if (search) {
     return (
       <StatusPanel
-        {...STATE_FILTER_APPEARANCE[stateFilter]}
-        title={t(`empty.${stateFilter}.title`)}
-        message={t(`empty.${stateFilter}.message`)}
+        icon={SearchX}
+        color="labelSecondary"
+        title={t('search.emptyTitle')}
+        message={t('search.emptyMessage')}
+      />
+    );
+  }
+  if (filter !== 'active') {
+    return (
+      <StatusPanel
+        {...STATE_FILTER_APPEARANCE[filter]}
+        title={t(`empty.${filter}.title`)}
+        message={t(`empty.${filter}.message`)}
       />
     );
   }
@@ -47,6 +59,7 @@ export function EmptyList(): ReactElement {
   return (
     <StatusPanel {...LANE_APPEARANCE[lane]} {...text}>
       <TextButton label={t('checkNow')} onPress={() => dispatch(refreshInbox())} />
+      <ClearedItemsLink />
     </StatusPanel>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { selectNotificationsByLane, selectUnreadCounts } from '../../store/inbox/inboxSelectors';
-import { laneSelected } from '../../store/inbox/inboxViewSlice';
+import { viewChanged } from '../../store/inbox/inboxViewSlice';
 import { BAR_FONT_SCALE_LIMIT, cornerRadius, space, usePalette } from '../../theme';
 import { LANES, type Lane } from '../../types/actor';
 import { LANE_APPEARANCE } from '../laneAppearance';
@@ -31,10 +31,13 @@ function LaneTab({ lane }: { lane: Lane }): ReactElement {
   const palette = usePalette();
   const isSelected = useAppSelector(state => state.inboxView.lane === lane);
   // Outside the plain Active list, the badge shows which lanes have the items that the user asked for.
-  const countsUnread = useAppSelector(state => state.inboxView.stateFilter === 'active');
+  const countsUnread = useAppSelector(
+    state => state.inboxView.filter === 'active' && state.inboxView.search === null,
+  );
   const count = useAppSelector(state =>
     countsUnread ? selectUnreadCounts(state)[lane] : selectNotificationsByLane(state)[lane].length,
   );
+  const hasBadge = useAppSelector(state => count > 0 || state.inboxView.search !== null);
   const laneName = t(`common:lanes.${lane}`);
   const color = isSelected ? LANE_APPEARANCE[lane].color : 'labelSecondary';
   return (
@@ -42,12 +45,12 @@ function LaneTab({ lane }: { lane: Lane }): ReactElement {
       role="tab"
       aria-selected={isSelected}
       aria-label={
-        count > 0
+        hasBadge
           ? t(countsUnread ? 'laneUnread' : 'laneItems', { lane: laneName, count })
           : laneName
       }
       hitSlop={TRACK_INSET}
-      onPress={() => dispatch(laneSelected(lane))}
+      onPress={() => dispatch(viewChanged({ lane }))}
       style={[styles.segment, isSelected && { backgroundColor: palette.raisedBackground }]}
     >
       <Icon icon={LANE_APPEARANCE[lane].icon} color={color} size={15} />
@@ -61,7 +64,7 @@ function LaneTab({ lane }: { lane: Lane }): ReactElement {
       >
         {laneName}
       </Label>
-      {count > 0 && (
+      {hasBadge && (
         <View style={[styles.badge, { backgroundColor: palette[color] }]}>
           <Label
             variant="caption"

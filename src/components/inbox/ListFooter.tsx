@@ -4,12 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectFirstSyncProgress } from '../../store/sync/syncSelectors';
-import { space } from '../../theme';
+import { space, TOAST_CLEARANCE } from '../../theme';
 import { Label } from '../ui/Label';
+import { ClearedItemsLink } from './ClearedItemsLink';
 import { SyncProgressLine } from './SyncProgressLine';
-
-/** Lets the last row scroll above a toast. */
-const TOAST_CLEARANCE = 72;
 
 export function ListFooter(): ReactElement {
   const { t } = useTranslation('inbox');
@@ -19,6 +17,7 @@ export function ListFooter(): ReactElement {
   return (
     <View style={[styles.footer, { paddingBottom: insets.bottom + TOAST_CLEARANCE }]}>
       {firstSyncProgress && <SyncProgressLine progress={firstSyncProgress} />}
+      <ClearedItemsLink />
       {isTruncated && (
         <Label variant="footnote" color="labelSecondary" isCentered>
           {t('truncated')}

@@ -4,21 +4,28 @@ import { StyleSheet, View } from 'react-native';
 import { cornerRadius, space, usePalette } from '../../theme';
 import type { Notification } from '../../types/notification';
 import { CHECK_APPEARANCE, getSubjectAppearance } from '../subjectAppearance';
+import { Chip, type ChipProps } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { Label } from '../ui/Label';
 import { formatSubjectReference, getSnippet, getTitle } from './describeNotification';
+import { SelectionMark } from './SelectionMark';
 import { SenderLine } from './SenderLine';
 import { Snippet } from './Snippet';
 
 interface NotificationContentProps {
   notification: Notification;
   ageText: string;
+  chips: ChipProps[];
+  /** Undefined outside selection mode. */
+  isSelected?: boolean;
 }
 
 export function NotificationContent({
   notification,
   ageText,
+  chips,
+  isSelected,
 }: NotificationContentProps): ReactElement {
   const { t } = useTranslation('inbox');
   const palette = usePalette();
@@ -26,7 +33,11 @@ export function NotificationContent({
   const snippet = !read && lane !== 'bots' ? getSnippet(notification) : null;
   return (
     <View style={styles.content}>
-      <IconTile {...getSubjectAppearance(notification, details?.state)} />
+      {isSelected === undefined ? (
+        <IconTile {...getSubjectAppearance(notification, details?.state)} />
+      ) : (
+        <SelectionMark isSelected={isSelected} />
+      )}
       <View style={styles.body}>
         <View>
           <View style={styles.metadata}>
@@ -51,6 +62,13 @@ export function NotificationContent({
         </View>
         <SenderLine notification={notification} />
         {snippet !== null && <Snippet text={snippet} lineCount={1} />}
+        {chips.length > 0 && (
+          <View style={styles.chips}>
+            {chips.map((chip, index) => (
+              <Chip key={index} {...chip} />
+            ))}
+          </View>
+        )}
       </View>
     </View>
   );
@@ -67,5 +85,6 @@ const styles = StyleSheet.create({
   metadata: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   reference: { flexShrink: 1 },
   age: { marginLeft: 'auto', flexShrink: 0 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 2 },
   unreadDot: { width: 8, height: 8, borderRadius: cornerRadius.pill },
 });

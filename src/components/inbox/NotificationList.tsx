@@ -1,16 +1,17 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { startOfDay } from 'date-fns/startOfDay';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useRowAnimation } from '../../hooks/useRowAnimation';
-import { formatAge } from '../../i18n/formatTime';
-import { selectVisibleNotifications } from '../../store/inbox/inboxSelectors';
+import { formatAge, formatClockTime } from '../../i18n/formatTime';
+import { selectInboxEntries, selectIsSelecting } from '../../store/inbox/inboxSelectors';
+import { selectionToggled } from '../../store/inbox/inboxViewSlice';
 import { refreshInbox } from '../../store/sync/refreshInbox';
 import { space, usePalette } from '../../theme';
-import { groupIntoSections, type InboxEntry } from '../../triage/groupIntoSections';
+import type { InboxEntry } from '../../triage/groupIntoSections';
 import type { Notification } from '../../types/notification';
 import { useToggleRequests } from '../toggles/useToggleRequests';
 import { SectionCaption } from '../ui/SectionCaption';
@@ -30,12 +31,23 @@ export function NotificationList({
   const [swipedThreadId, setSwipedThreadId] = useState<string | null>(null);
   const { requestToggle, snoozeSheet } = useToggleRequests(useRowAnimation(listRef));
   const isRefreshing = useAppSelector(state => state.sync.isRefreshing);
-  const notifications = useAppSelector(selectVisibleNotifications);
+  const search = useAppSelector(state => state.inboxView.search);
+  const selection = useAppSelector(state =>
+    selectIsSelecting(state) ? state.inboxView.selection : null,
+  );
   const now = useCurrentTime();
   const todayStart = startOfDay(now).getTime();
-  const entries = useMemo(
-    () => groupIntoSections(notifications, todayStart),
-    [notifications, todayStart],
+  const entries = useAppSelector(state => selectInboxEntries(state, todayStart));
+
+  useEffect(() => listRef.current?.scrollToTop(), [search]);
+
+  const toggleSelection = useCallback(
+    (notification: Notification) => {
+      Keyboard.dismiss();
+      setSwipedThreadId(null);
+      dispatch(selectionToggled(notification));
+    },
+    [dispatch],
   );
 
   const renderEntry: ListRenderItem<InboxEntry> = ({ item, index }) =>
@@ -45,10 +57,17 @@ export function NotificationList({
       <NotificationRow
         notification={item}
         ageText={formatAge(item.updatedAt, now)}
+        snoozeTimeText={
+          item.snoozedUntil === null || item.archived
+            ? null
+            : formatClockTime(item.snoozedUntil, now)
+        }
+        isSelected={selection ? selection[item.id] === item.updatedAt : undefined}
         isFirstInSection={typeof entries[index - 1] !== 'object'}
         isLastInSection={typeof entries[index + 1] !== 'object'}
         isSwipedOpen={item.id === swipedThreadId}
-        onPress={onOpen}
+        onOpen={onOpen}
+        onSelect={toggleSelection}
         onSwipedRowChange={setSwipedThreadId}
         onToggle={requestToggle}
       />
@@ -87,6 +106,8 @@ export function NotificationList({
         maintainVisibleContentPosition={{ autoscrollToTopThreshold: 0 }}
         refreshControl={refreshControl}
         ListFooterComponent={ListFooter}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={() => setSwipedThreadId(null)}
         contentContainerStyle={styles.content}
       />

@@ -15,10 +15,14 @@ import { NotificationContent } from './NotificationContent';
 interface NotificationRowProps {
   notification: Notification;
   ageText: string;
+  snoozeTimeText: string | null;
+  /** Undefined outside selection mode. */
+  isSelected: boolean | undefined;
   isFirstInSection: boolean;
   isLastInSection: boolean;
   isSwipedOpen: boolean;
-  onPress(notification: Notification): void;
+  onOpen(notification: Notification): void;
+  onSelect(notification: Notification): void;
   onSwipedRowChange(threadId: string | null): void;
   onToggle: RequestToggle;
 }
@@ -26,16 +30,21 @@ interface NotificationRowProps {
 export const NotificationRow = memo(function NotificationRowView({
   notification,
   ageText,
+  snoozeTimeText,
+  isSelected,
   isFirstInSection,
   isLastInSection,
   isSwipedOpen,
-  onPress,
+  onOpen,
+  onSelect,
   onSwipedRowChange,
   onToggle,
 }: NotificationRowProps): ReactElement {
   const { t } = useTranslation('inbox');
   const { t: translateToggle } = useTranslation('toggles');
   const { id } = notification;
+  const isSelecting = isSelected !== undefined;
+  const chips = getRowChips(notification, snoozeTimeText, t);
   const toggles = getAvailableToggles([notification]);
   const toggleNames = Object.values(toggles);
 
@@ -43,6 +52,8 @@ export const NotificationRow = memo(function NotificationRowView({
     const toggleName = toggleNames.find(name => name === nativeEvent.actionName);
     if (toggleName) {
       onToggle([id], toggleName);
+    } else {
+      onSelect(notification);
     }
   }
 
@@ -51,22 +62,33 @@ export const NotificationRow = memo(function NotificationRowView({
       <SwipeToggles
         threadId={id}
         toggles={toggles}
-        isEnabled
+        isEnabled={!isSelecting}
         isOpen={isSwipedOpen}
         onOpenChange={isOpen => onSwipedRowChange(isOpen ? id : null)}
         onToggle={name => onToggle([id], name)}
       >
         {isAtRest => (
           <Touchable
-            aria-label={getRowLabel(notification, ageText, t)}
-            accessibilityActions={toggleNames.map(name => ({
-              name,
-              label: getToggleAccessibilityLabel(name, translateToggle),
-            }))}
+            role={isSelecting ? 'checkbox' : 'button'}
+            aria-checked={isSelected}
+            aria-label={getRowLabel(notification, [...chips.map(chip => chip.label), ageText], t)}
+            accessibilityActions={[
+              ...toggleNames.map(name => ({
+                name,
+                label: getToggleAccessibilityLabel(name, translateToggle),
+              })),
+              { name: 'select', label: t('selection.select') },
+            ]}
             onAccessibilityAction={handleAccessibilityAction}
-            onPress={isAtRest ? () => onPress(notification) : undefined}
+            onPress={isAtRest ? () => (isSelecting ? onSelect : onOpen)(notification) : undefined}
+            onLongPress={isAtRest ? () => onSelect(notification) : undefined}
           >
-            <NotificationContent notification={notification} ageText={ageText} />
+            <NotificationContent
+              notification={notification}
+              ageText={ageText}
+              chips={chips}
+              isSelected={isSelected}
+            />
           </Touchable>
         )}
       </SwipeToggles>

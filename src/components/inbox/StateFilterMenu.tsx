@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { selectNotificationsByState } from '../../store/inbox/inboxSelectors';
-import { stateFilterSelected } from '../../store/inbox/inboxViewSlice';
-import { STATE_FILTERS, type StateFilter } from '../../triage/stateFilters';
+import { selectNotificationsByFilter } from '../../store/inbox/inboxSelectors';
+import { viewChanged, type InboxFilter } from '../../store/inbox/inboxViewSlice';
+import { STATE_FILTERS } from '../../triage/stateFilters';
 import { ChoiceSheet } from '../ui/ChoiceSheet';
 import { FilterPill } from '../ui/FilterPill';
 import { STATE_FILTER_APPEARANCE } from './stateFilterAppearance';
@@ -11,18 +11,20 @@ import { STATE_FILTER_APPEARANCE } from './stateFilterAppearance';
 export function StateFilterMenu(): ReactElement {
   const { t } = useTranslation('inbox');
   const [isOpen, setIsOpen] = useState(false);
-  const stateFilter = useAppSelector(state => state.inboxView.stateFilter);
-  const filterName = t(`filters.${stateFilter}`);
+  const selectedFilter = useAppSelector(state => state.inboxView.filter);
+  const filterName = t(`filters.${selectedFilter}`);
   return (
     <>
       <FilterPill
         hasMenu
         aria-label={t('filterLabel', { filter: filterName })}
         label={filterName}
-        isActive={stateFilter !== 'active'}
+        isActive={selectedFilter !== 'active'}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <StateFilterSheet selectedFilter={stateFilter} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <StateFilterSheet selectedFilter={selectedFilter} onClose={() => setIsOpen(false)} />
+      )}
     </>
   );
 }
@@ -31,12 +33,12 @@ function StateFilterSheet({
   selectedFilter,
   onClose,
 }: {
-  selectedFilter: StateFilter;
+  selectedFilter: InboxFilter;
   onClose(): void;
 }): ReactElement {
   const { t } = useTranslation('inbox');
   const dispatch = useAppDispatch();
-  const notificationsByState = useAppSelector(selectNotificationsByState);
+  const notificationsByState = useAppSelector(selectNotificationsByFilter);
   return (
     <ChoiceSheet
       title={t('filterTitle')}
@@ -47,7 +49,7 @@ function StateFilterSheet({
         appearance: STATE_FILTER_APPEARANCE[filter],
       }))}
       selectedKey={selectedFilter}
-      onChoose={filter => dispatch(stateFilterSelected(filter))}
+      onChoose={filter => dispatch(viewChanged({ filter }))}
       onClose={onClose}
     />
   );

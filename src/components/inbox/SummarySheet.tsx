@@ -5,11 +5,13 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAppDispatch } from '../../hooks/storeHooks';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useServices } from '../../hooks/useServices';
 import { formatTimeAgo } from '../../i18n/formatTime';
 import { getBrowserUrl } from '../../services/github/getBrowserUrl';
+import { markThreadOpened } from '../../store/threads/toggleThreads';
 import { space } from '../../theme';
 import type { Notification } from '../../types/notification';
 import { getSubjectAppearance } from '../subjectAppearance';
@@ -25,11 +27,17 @@ import { Snippet } from './Snippet';
 
 interface SummarySheetProps {
   notification: Notification;
+  onExplain(threadId: string): void;
   onClose(): void;
 }
 
-export function SummarySheet({ notification, onClose }: SummarySheetProps): ReactElement {
-  const { t } = useTranslation(['inbox', 'common']);
+export function SummarySheet({
+  notification,
+  onExplain,
+  onClose,
+}: SummarySheetProps): ReactElement {
+  const { t } = useTranslation(['inbox', 'common', 'explanation']);
+  const dispatch = useAppDispatch();
   const { githubConfig } = useServices();
   const navigation = useNavigation();
   const openLink = useOpenLink();
@@ -39,6 +47,16 @@ export function SummarySheet({ notification, onClose }: SummarySheetProps): Reac
   const snippet = getSnippet(notification);
   const hasConversation =
     notification.subjectType === 'Issue' && notification.subjectNumber !== null;
+
+  function openInBrowser(): void {
+    void dispatch(markThreadOpened(notification.id));
+    openLink(getBrowserUrl(notification, githubConfig.webUrl));
+  }
+
+  function openExplanation(): void {
+    onClose();
+    onExplain(notification.id);
+  }
 
   function openConversation(): void {
     onClose();
@@ -82,8 +100,9 @@ export function SummarySheet({ notification, onClose }: SummarySheetProps): Reac
             variant={hasConversation ? 'secondary' : 'primary'}
             icon={ExternalLink}
             label={t('common:openInBrowser')}
-            onPress={() => openLink(getBrowserUrl(notification, githubConfig.webUrl))}
+            onPress={openInBrowser}
           />
+          <PillButton variant="plain" label={t('explanation:title')} onPress={openExplanation} />
         </View>
       </View>
     </Sheet>

@@ -12,7 +12,7 @@ import {
 /** Everything that a row shows, as the label of its single accessibility element. */
 export function getRowLabel(
   notification: Notification,
-  ageText: string,
+  extraTexts: string[],
   t: TFunction<'inbox'>,
 ): string {
   const { details } = notification;
@@ -25,6 +25,6 @@ export function getRowLabel(
     formatSubjectReference(notification),
     details?.state && t(`states.${details.state}`, { ns: 'common' }),
     details?.checks && t(`checks.${details.checks}`, { ns: 'common' }),
-    ageText,
+    ...extraTexts,
   ]).join(', ');
 }

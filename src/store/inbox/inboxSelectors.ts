@@ -1,36 +1,46 @@
-import { getStateFilter, type StateFilter } from '../../triage/stateFilters';
+import { groupIntoSections } from '../../triage/groupIntoSections';
+import { searchNotifications } from '../../triage/searchNotifications';
+import { getStateFilter, isHiddenByRule } from '../../triage/stateFilters';
 import type { Lane } from '../../types/actor';
 import type { Notification } from '../../types/notification';
 import { createLatestSelector } from '../createLatestSelector';
 import { selectNotifications } from '../threads/notificationSelectors';
 import type { RootState } from '../types';
+import type { InboxFilter } from './inboxViewSlice';
 
-export const selectNotificationsByState = createLatestSelector(
+export const selectNotificationsByFilter = createLatestSelector(
   [selectNotifications],
   notifications => {
-    const groups: Record<StateFilter, Notification[]> = {
+    const groups: Record<InboxFilter, Notification[]> = {
       active: [],
       snoozed: [],
       muted: [],
       archived: [],
       collapsed: [],
+      cleared: [],
     };
     for (const notification of notifications) {
       groups[getStateFilter(notification)].push(notification);
+      if (isHiddenByRule(notification)) {
+        groups.cleared.push(notification);
+      }
     }
     return groups;
   },
 );
 
-function selectFilteredNotifications(state: RootState): Notification[] {
-  return selectNotificationsByState(state)[state.inboxView.stateFilter];
+/** The current filter's notifications in every lane, before the search. */
+export function selectFilteredNotifications(state: RootState): Notification[] {
+  return selectNotificationsByFilter(state)[state.inboxView.filter];
 }
 
 export const selectNotificationsByLane = createLatestSelector(
-  [selectFilteredNotifications],
-  notifications => {
+  [selectFilteredNotifications, state => state.inboxView.search],
+  (notifications, search) => {
     const groups: Record<Lane, Notification[]> = { humans: [], ai: [], bots: [] };
-    for (const notification of notifications) {
+    for (const notification of search
+      ? searchNotifications(notifications, search)
+      : notifications) {
       groups[notification.lane].push(notification);
     }
     return groups;
@@ -41,8 +51,24 @@ export function selectVisibleNotifications(state: RootState): Notification[] {
   return selectNotificationsByLane(state)[state.inboxView.lane];
 }
 
+/** The list's data. The second argument is the time of the last local midnight. */
+export const selectInboxEntries = createLatestSelector(
+  [selectVisibleNotifications, (_state, todayStart: number) => todayStart],
+  groupIntoSections,
+);
+
+export const selectSelectedNotifications = createLatestSelector(
+  [selectVisibleNotifications, state => state.inboxView.selection],
+  (notifications, selection) =>
+    notifications.filter(({ id, updatedAt }) => selection[id] === updatedAt),
+);
+
+export function selectIsSelecting(state: RootState): boolean {
+  return selectSelectedNotifications(state).length > 0;
+}
+
 export const selectUnreadCounts = createLatestSelector(
-  [selectNotificationsByState],
+  [selectNotificationsByFilter],
   ({ active }) => {
     const counts: Record<Lane, number> = { humans: 0, ai: 0, bots: 0 };
     for (const notification of active) {
@@ -50,4 +76,9 @@ export const selectUnreadCounts = createLatestSelector(
     }
     return counts;
   },
+);
+
+export const selectNewAlerts = createLatestSelector(
+  [selectNotificationsByFilter, state => state.inboxView.newAlertIds],
+  ({ active }, newAlertIds) => active.filter(({ alert, id }) => alert && newAlertIds.includes(id)),
 );

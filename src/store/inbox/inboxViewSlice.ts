@@ -1,25 +1,71 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { SearchCriteria } from '../../triage/searchNotifications';
 import type { StateFilter } from '../../triage/stateFilters';
 import type { Lane } from '../../types/actor';
+import type { ListedThread } from '../../types/thread';
+
+/** `cleared` lists what rules archived, muted or collapsed. */
+export type InboxFilter = StateFilter | 'cleared';
 
 interface InboxViewState {
   lane: Lane;
-  stateFilter: StateFilter;
+  filter: InboxFilter;
+  /** Null while the search is closed. */
+  search: SearchCriteria | null;
+  /** `updatedAt` at selection by thread ID. Later activity deselects a thread, so no bulk action dismisses it. */
+  selection: Record<string, number>;
+  /** The threads that the alert banner announces. */
+  newAlertIds: string[];
 }
 
-const initialState: InboxViewState = { lane: 'humans', stateFilter: 'active' };
+const initialState: InboxViewState = {
+  lane: 'humans',
+  filter: 'active',
+  search: null,
+  selection: {},
+  newAlertIds: [],
+};
+
+const EMPTY_SEARCH: SearchCriteria = { query: '', quickFilters: [], repo: null };
 
 export const inboxViewSlice = createSlice({
   name: 'inboxView',
   initialState,
   reducers: {
-    stateFilterSelected(state, action: PayloadAction<StateFilter>) {
-      state.stateFilter = action.payload;
+    viewChanged: (
+      state,
+      action: PayloadAction<Partial<Pick<InboxViewState, 'lane' | 'filter' | 'search'>>>,
+    ) => ({ ...state, ...action.payload, selection: {} }),
+    searchChanged(state, action: PayloadAction<Partial<SearchCriteria>>) {
+      state.search = { ...EMPTY_SEARCH, ...state.search, ...action.payload };
+      state.selection = {};
     },
-    laneSelected(state, action: PayloadAction<Lane>) {
-      state.lane = action.payload;
+    alertsRaised(state, action: PayloadAction<string[]>) {
+      state.newAlertIds.push(...action.payload);
+    },
+    alertsViewed(state, action: PayloadAction<string[]>) {
+      state.newAlertIds = state.newAlertIds.filter(id => !action.payload.includes(id));
+    },
+    selectionReplaced(state, action: PayloadAction<ListedThread[]>) {
+      state.selection = Object.fromEntries(
+        action.payload.map(({ id, updatedAt }) => [id, updatedAt]),
+      );
+    },
+    selectionToggled(state, { payload: { id, updatedAt } }: PayloadAction<ListedThread>) {
+      if (state.selection[id] === updatedAt) {
+        delete state.selection[id];
+      } else {
+        state.selection[id] = updatedAt;
+      }
     },
   },
 });
 
-export const { laneSelected, stateFilterSelected } = inboxViewSlice.actions;
+export const {
+  viewChanged,
+  searchChanged,
+  alertsRaised,
+  alertsViewed,
+  selectionReplaced,
+  selectionToggled,
+} = inboxViewSlice.actions;

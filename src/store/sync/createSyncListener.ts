@@ -1,5 +1,6 @@
 import { i18n } from '../../i18n';
 import type { SyncListener } from '../../sync/SyncContext';
+import { announceNewItems } from '../alerts/announceNewItems';
 import { sessionExpired } from '../session/sessionSlice';
 import { threadsChanged, threadsDeleted } from '../threads/threadsSlice';
 import { showToast } from '../toast/toastThunks';
@@ -10,6 +11,7 @@ export function createSyncListener(dispatch: AppDispatch): SyncListener {
   return {
     onThreadsSaved: threads => dispatch(threadsChanged(threads)),
     onThreadsDeleted: threadIds => dispatch(threadsDeleted(threadIds)),
+    onThreadsImported: () => dispatch(announceNewItems()),
     onSyncStateSaved: syncState => dispatch(syncStateChanged(syncState)),
     onProgressChanged: progress => dispatch(syncProgressChanged(progress)),
     onPendingCountChanged: pendingCount => dispatch(pendingCountChanged(pendingCount)),

@@ -5,3 +5,7 @@ import type { RootState } from '../types';
 export function selectFirstSyncProgress({ sync }: RootState): SyncProgress | null {
   return sync.lastSyncAt === null ? sync.progress : null;
 }
+
+export function selectIsSyncHealthy({ session, sync }: RootState): boolean {
+  return session.status === 'active' && sync.lastError === null && sync.rateLimitedUntil === null;
+}

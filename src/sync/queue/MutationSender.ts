@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { waitForDelay } from '../../services/cancellation';
 import {
   markMutationAttempted,
   readFirstMutation,
@@ -42,8 +43,22 @@ export class MutationSender {
     this.timer = new SessionTimer(context);
   }
 
-  /** Sends the mutations that are due, and starts a timer for the next one. Never rejects. */
-  drainQueue(): Promise<void> {
+  /** Resolves after `writeCount` writes, or as soon as the queue is empty or has to pause. */
+  async sendBatch(writeCount: number): Promise<void> {
+    for (let writeIndex = 0; writeIndex < writeCount; writeIndex++) {
+      const delayMs = await this.drainQueue();
+      if (delayMs === null || delayMs > WRITE_INTERVAL_MS) {
+        return;
+      }
+      await waitForDelay(this.context.clock, delayMs, this.context.signal);
+    }
+  }
+
+  /**
+   * Sends the mutations that are due, and starts a timer for the next one. Resolves with that
+   * timer's delay, or null without one. Never rejects.
+   */
+  drainQueue(): Promise<number | null> {
     return this.mutex.runExclusive(async () => {
       this.timer.cancel();
       let delayMs: number | null = 0;
@@ -53,6 +68,7 @@ export class MutationSender {
       if (delayMs !== null) {
         this.timer.start(() => this.drainQueue(), delayMs);
       }
+      return delayMs;
     });
   }
 

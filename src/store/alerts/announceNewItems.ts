@@ -1,0 +1,93 @@
+import { compact } from 'es-toolkit';
+import type { SyncContext } from '../../sync/SyncContext';
+import { updateThreads } from '../../sync/updateThreads';
+import { endMuteAndSnooze } from '../../triage/manualChanges';
+import { getStateFilter } from '../../triage/stateFilters';
+import type { Notification } from '../../types/notification';
+import { alertsRaised } from '../inbox/inboxViewSlice';
+import { selectNotifications } from '../threads/notificationSelectors';
+import type { AppThunk } from '../types';
+import { createLocalNotification } from './createLocalNotification';
+
+/** Announces the alerts and human requests that are new. Each is stored as announced first, so none repeats. */
+export function announceNewItems(): AppThunk {
+  return async (dispatch, getState, { services, session }) => {
+    if (!session) {
+      return;
+    }
+    const { alertNotifier, appState } = services;
+    const { settings, sync } = getState();
+    const notifications = selectNotifications(getState());
+    const backlogUntil = sync.backlogUntil ?? Infinity;
+    const alerts = await takeNewAlerts(session.context, notifications);
+    const requests = await takeNewRequests(session.context, notifications, backlogUntil);
+    if (session.context.signal.aborted) {
+      return;
+    }
+
+    const isActive = appState.getStatus() === 'active';
+    const localNotifications = compact([
+      createLocalNotification(
+        'alerts',
+        alerts.filter(alert => alert.updatedAt > backlogUntil),
+        settings.lockEnabled,
+      ),
+      settings.notifiesHumanRequests &&
+        !isActive &&
+        createLocalNotification('requests', requests, settings.lockEnabled),
+    ]);
+    // The system can refuse a notification. The items are in the Inbox regardless.
+    const showNotifications = (): Promise<unknown> =>
+      Promise.allSettled(
+        localNotifications.map(notification => alertNotifier.showNotification(notification)),
+      );
+
+    if (alerts.length > 0) {
+      dispatch(alertsRaised(alerts.map(({ id }) => id)));
+    }
+    if (alerts.length > 0 && isActive) {
+      // The banner gives the prompt its context. The sync does not wait for the answer.
+      void alertNotifier.requestPermission().then(showNotifications, showNotifications);
+    } else {
+      await showNotifications();
+    }
+  };
+}
+
+async function takeNewAlerts(
+  context: SyncContext,
+  notifications: Notification[],
+): Promise<Notification[]> {
+  const alerts = notifications.filter(
+    ({ alert, isAlertRaised, archived }) => alert && !isAlertRaised && !archived,
+  );
+  await updateThreads(
+    context,
+    alerts.map(({ id }) => ({
+      threadId: id,
+      applyTo: thread => ({ ...endMuteAndSnooze(thread), isAlertRaised: true }),
+    })),
+  );
+  return alerts;
+}
+
+async function takeNewRequests(
+  context: SyncContext,
+  notifications: Notification[],
+  backlogUntil: number,
+): Promise<Notification[]> {
+  const getRequestTime = (notification: Notification): number =>
+    notification.pendingHumanRequests[0]?.createdAt ?? 0;
+  const requests = notifications.filter(
+    notification =>
+      getRequestTime(notification) > Math.max(backlogUntil, notification.requestsAnnouncedUntil),
+  );
+  await updateThreads(
+    context,
+    requests.map(request => ({
+      threadId: request.id,
+      applyTo: thread => ({ ...thread, requestsAnnouncedUntil: getRequestTime(request) }),
+    })),
+  );
+  return requests.filter(request => !request.read && getStateFilter(request) === 'active');
+}
