@@ -43,6 +43,10 @@ export async function swipeRow(page: Page, title: string, distance: number): Pro
   await page.mouse.up();
 }
 
+export async function longPressRow(page: Page, text: string | RegExp): Promise<void> {
+  await page.getByTestId('inbox-list').getByText(text).first().click({ delay: 900 });
+}
+
 export async function selectFilter(page: Page, filterName: string): Promise<void> {
   await getButton(page, /^Filter: /).click();
   await page.getByRole('radio', { name: filterName }).click();

@@ -18,6 +18,9 @@ export interface RecordedRequest {
   body: unknown;
   /** Null until the response is computed. */
   status: number | null;
+  responseByteCount: number;
+  /** Length of the longest sequence of non-overlapping requests that ends with this one. */
+  chainLength: number;
 }
 
 export type RequestMatcher = RegExp | ((request: RecordedRequest) => boolean);
@@ -39,6 +42,8 @@ export class TrafficControl {
   latencyMs = 0;
   inFlightCount = 0;
   maxInFlightCount = 0;
+  /** The greatest `chainLength` of an answered request. */
+  completedChainLength = 0;
   /** Runs before each request is handled, to change the server's state between two requests. */
   onRequest: ((request: RecordedRequest) => void) | null = null;
   private faults: Fault[] = [];

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'react-redux';
 import { alertsViewed, viewChanged } from '../store/inbox/inboxViewSlice';
+import { selectIsLocked } from '../store/lock/lockSlice';
 import { selectNotification } from '../store/threads/notificationSelectors';
 import type { RootState } from '../store/types';
 import type { Notification } from '../types/notification';
@@ -23,6 +24,7 @@ export function useNotificationOpener(): NotificationOpener {
   const { alertNotifier } = useServices();
   const navigation = useNavigation();
   const store = useStore<RootState>();
+  const isLocked = useAppSelector(selectIsLocked);
   const [summaryThreadId, setSummaryThreadId] = useState<string | null>(null);
   const summaryNotification = useAppSelector(state => selectNotification(state, summaryThreadId));
 
@@ -56,7 +58,11 @@ export function useNotificationOpener(): NotificationOpener {
     [navigation, openNotification, store],
   );
 
-  useEffect(() => alertNotifier.subscribeToPresses(revealThreads), [alertNotifier, revealThreads]);
+  // The notifier holds a press until the unlock, so that nothing is opened or marked read before it.
+  useEffect(
+    () => (isLocked ? undefined : alertNotifier.subscribeToPresses(revealThreads)),
+    [alertNotifier, isLocked, revealThreads],
+  );
 
   return {
     openNotification,

@@ -2,7 +2,7 @@ import type { GitHubClient } from '../services/github/createGitHubClient';
 import type { Services } from '../types/services';
 import type { SyncProgress, SyncState } from '../types/sync';
 import type { Thread } from '../types/thread';
-import type { MutationKind } from '../types/toggle';
+import type { Revert } from '../types/toggle';
 
 /** Receives each change after it is committed to the database. */
 export interface SyncListener {
@@ -14,7 +14,7 @@ export interface SyncListener {
   /** Null when no sync is running. */
   onProgressChanged(progress: SyncProgress | null): void;
   onPendingCountChanged(pendingCount: number): void;
-  onMutationReverted(kind: MutationKind, thread: Thread): void;
+  onMutationsReverted(reverts: Revert[]): void;
   onSessionExpired(): void;
   /** The database rejected a sync, so the failure itself could not be stored. */
   onStorageFailed(): void;

@@ -1,3 +1,5 @@
+import type { Revert } from './toggle';
+
 export type RequestFailure =
   'network' | 'unauthorized' | 'rateLimited' | 'server' | 'forbidden' | 'notFound' | 'rejected';
 
@@ -18,6 +20,7 @@ export interface SyncState {
   /** The account has more threads than the page limit admits. */
   isTruncated: boolean;
   hasPartialSsoResults: boolean;
+  unreportedReverts: Revert[];
 }
 
 export const INITIAL_SYNC_STATE: SyncState = {
@@ -31,6 +34,7 @@ export const INITIAL_SYNC_STATE: SyncState = {
   rateLimitedUntil: null,
   isTruncated: false,
   hasPartialSsoResults: false,
+  unreportedReverts: [],
 };
 
 export interface SyncProgress {

@@ -13,6 +13,12 @@ export interface ManualChange {
 
 export type MutationKind = 'read' | 'archive' | 'mute' | 'unmute';
 
+/** A toggle that GitHub refused, and the title of its thread. */
+export interface Revert {
+  kind: MutationKind;
+  title: string;
+}
+
 export interface NewMutation {
   threadId: string;
   kind: MutationKind;

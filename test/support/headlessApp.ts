@@ -2,20 +2,30 @@ import { setImmediate as waitForImmediate } from 'node:timers/promises';
 import { storeConnectedAccount } from '../../dev/services/storeConnectedAccount';
 import { getStore, type AppStore } from '../../src/store/createStore';
 import { launchApp } from '../../src/store/session/launchApp';
+import { defineBackgroundSync } from '../../src/store/sync/defineBackgroundSync';
 import { refreshInbox } from '../../src/store/sync/refreshInbox';
 import {
   selectNotification,
   selectNotifications,
 } from '../../src/store/threads/notificationSelectors';
 import { toggleThreads } from '../../src/store/threads/toggleThreads';
+import type { Services } from '../../src/types/services';
 import { clock, SECOND, environment, findRequests, MINUTE } from './environment';
 
 // Drives the store, sync and database without React.
 
+export let services: Services;
 export let store: AppStore;
 
+/** Does what the app's entry point does before React renders. */
+export function startProcess() {
+  services = environment.startProcess();
+  defineBackgroundSync(services);
+  store = getStore(services);
+}
+
 export function startLaunch() {
-  store = getStore(environment.startProcess());
+  startProcess();
   return store.dispatch(launchApp());
 }
 

@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { escapeRegExp } from 'es-toolkit';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -88,8 +88,13 @@ export function getRow(title) {
 }
 
 export function openRow(title) {
-  const titleText = within(getRow(title)).getByText(title);
-  return perform(() => fireEvent.press(titleText));
+  const row = getRow(title);
+  return perform(() => fireEvent.press(row));
+}
+
+export function longPressRow(title) {
+  const row = getRow(title);
+  return perform(() => fireEvent(row, 'longPress'));
 }
 
 export function drag(gestureTestId, translation) {

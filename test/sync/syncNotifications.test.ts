@@ -1,4 +1,4 @@
-import { times } from 'es-toolkit/compat';
+import { range } from 'es-toolkit';
 import { users } from '../../dev/github/accounts';
 import { ThreadGenerator } from '../../dev/seed/ThreadGenerator';
 import { storeConnectedAccount } from '../../dev/services/storeConnectedAccount';
@@ -27,7 +27,7 @@ import {
 const SECOND_PAGE_REQUEST = /&page=2/;
 
 function addThreads(threadCount) {
-  return times(threadCount, () => github.addThread());
+  return range(threadCount).map(() => github.addThread());
 }
 
 describe('paging', () => {

@@ -16,6 +16,8 @@ export function createTrafficMiddleware(github: FakeGitHub): RequestHandler {
       headers: request.headers,
       body: request.body,
       status: null,
+      responseByteCount: 0,
+      chainLength: traffic.completedChainLength + 1,
     };
     traffic.requests.push(record);
     traffic.inFlightCount += 1;
@@ -26,10 +28,14 @@ export function createTrafficMiddleware(github: FakeGitHub): RequestHandler {
     const sendNow = response.send.bind(response);
     response.send = (body?: string) => {
       record.status = response.statusCode;
+      record.responseByteCount = Buffer.byteLength(body ?? '');
       void Promise.all([
         traffic.waitForHolds(record),
         traffic.latencyMs > 0 && waitForTimeout(traffic.latencyMs),
-      ]).then(() => sendNow(body));
+      ]).then(() => {
+        traffic.completedChainLength = Math.max(traffic.completedChainLength, record.chainLength);
+        sendNow(body);
+      });
       return response;
     };
     response.set('Date', new Date(github.getTime()).toUTCString());

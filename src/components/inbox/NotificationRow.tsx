@@ -9,6 +9,7 @@ import { SwipeToggles } from '../toggles/SwipeToggles';
 import type { RequestToggle } from '../toggles/useToggleRequests';
 import { Hairline } from '../ui/Hairline';
 import { Touchable } from '../ui/Touchable';
+import { getRowChips } from './getRowChips';
 import { getRowLabel } from './getRowLabel';
 import { NotificationContent } from './NotificationContent';
 

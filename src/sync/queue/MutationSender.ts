@@ -16,6 +16,7 @@ import { SessionTimer } from '../SessionTimer';
 import type { SyncContext } from '../SyncContext';
 import type { SyncScheduler } from '../SyncScheduler';
 import { getPollDelayMs, getRateLimitDelayMs, getRemainingMs } from '../syncTiming';
+import { reportReverts } from './reportReverts';
 import { settleMutation } from './settleMutation';
 
 export const UNDO_WINDOW_MS = 5000;
@@ -75,6 +76,7 @@ export class MutationSender {
   /** Resolves with the delay before the next step, or null when only an event can resume the queue. */
   private async processFirstMutation(): Promise<number | null> {
     const { clock, database, network } = this.context;
+    await reportReverts(this.context);
     const mutation = await readFirstMutation(database);
     if (!mutation || !network.isOnline()) {
       this.verifiedMutationId = 0;

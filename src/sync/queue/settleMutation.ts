@@ -1,4 +1,5 @@
 import { deleteMutations, readThreadMutations } from '../../services/database/mutationRepository';
+import { readSyncState, writeSyncState } from '../../services/database/syncStateRepository';
 import { readThreadsById, writeThreads } from '../../services/database/threadRepository';
 import type { Thread } from '../../types/thread';
 import type { Mutation, MutationKind } from '../../types/toggle';
@@ -13,7 +14,7 @@ const REMOTE_STATE_BY_KIND: Record<MutationKind, Partial<Thread>> = {
   unmute: {},
 };
 
-/** Removes `mutation` from the queue. A refusal also reverts its field and is reported. */
+/** Removes `mutation` from the queue. A refusal also reverts its field, and stores that for `reportReverts`. */
 export async function settleMutation(
   context: SyncContext,
   mutation: Mutation,
@@ -21,7 +22,6 @@ export async function settleMutation(
 ): Promise<void> {
   const { id, kind, threadId } = mutation;
   const field = MANUAL_FIELD_BY_KIND[kind];
-  let revertedThread: Thread | undefined;
 
   await commitThreads(context, async transaction => {
     const threadMutations = await readThreadMutations(transaction, [threadId]);
@@ -41,19 +41,15 @@ export async function settleMutation(
     if (!stored) {
       return [];
     }
+    const thread = { ...stored, ...(outcome === 'accepted' && REMOTE_STATE_BY_KIND[kind]) };
     const isToggleCurrent = Boolean(stored[field]) === (kind !== 'unmute');
     if (outcome === 'refused' && isToggleCurrent) {
-      revertedThread = { ...stored, [field]: mutation.previousValue };
+      thread[field] = mutation.previousValue;
+      const syncState = await readSyncState(transaction);
+      const unreportedReverts = [...syncState.unreportedReverts, { kind, title: thread.title }];
+      await writeSyncState(transaction, { ...syncState, unreportedReverts });
     }
-    const thread =
-      outcome === 'accepted'
-        ? { ...stored, ...REMOTE_STATE_BY_KIND[kind] }
-        : (revertedThread ?? stored);
     await writeThreads(transaction, [thread]);
     return [thread];
   });
-
-  if (revertedThread) {
-    context.listener.onMutationReverted(kind, revertedThread);
-  }
 }

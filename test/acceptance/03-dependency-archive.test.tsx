@@ -1,0 +1,22 @@
+import { bots } from '../../dev/github/accounts';
+import { github } from '../support/environment';
+import {
+  getRow,
+  launchConnected,
+  queryRow,
+  selectFilter,
+  selectLane,
+} from '../support/renderedApp';
+
+const TITLE = 'Bump lodash from 4.17.20 to 4.17.21';
+
+test("lists Dependabot's patch update only under Archived, with the rule's chip", async () => {
+  github.addThread({ title: TITLE, author: bots.dependabot });
+
+  await launchConnected();
+
+  await selectLane('Bots');
+  expect(queryRow(TITLE)).toBeNull();
+  await selectFilter('Archived');
+  expect(getRow(TITLE)).toHaveTextContent(/Minor dependency updates/);
+});

@@ -1,0 +1,14 @@
+import { bots } from '../../dev/github/accounts';
+import { github } from '../support/environment';
+import { getRow, launchConnected, selectLane } from '../support/renderedApp';
+
+const TITLE = 'Bump react from 17.0.2 to 18.2.0';
+
+test("keeps Dependabot's major update active in Bots", async () => {
+  github.addThread({ title: TITLE, author: bots.dependabot });
+
+  await launchConnected();
+
+  await selectLane('Bots');
+  expect(getRow(TITLE)).toHaveTextContent(/Major update/);
+});

@@ -1,0 +1,18 @@
+import { screen } from '@testing-library/react-native';
+import { bots } from '../../dev/github/accounts';
+import { github } from '../support/environment';
+import { getRow, launchConnected, selectLane } from '../support/renderedApp';
+
+const TITLE = '[High] Prototype pollution';
+
+test('pins a high-severity finding at the top of Bots and shows a banner', async () => {
+  github.addThread({ title: TITLE, author: bots.snyk });
+  github.addThread({ title: 'Newer bot item', author: bots.renovate });
+
+  await launchConnected();
+
+  await selectLane('Bots');
+  expect(screen.getAllByLabelText(/^Unread, /)[0]).toHaveTextContent(TITLE, { exact: false });
+  expect(getRow('Newer bot item')).toBeOnTheScreen();
+  expect(screen.getByText('1 new security alert')).toBeOnTheScreen();
+});

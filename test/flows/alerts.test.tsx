@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+import { bots } from '../../dev/github/accounts';
+import { device, environment, github, MINUTE } from '../support/environment';
+import {
+  advanceClock,
+  launch,
+  launchConnected,
+  perform,
+  press,
+  pullToRefresh,
+} from '../support/renderedApp';
+
+function addFinding(title = '[High] Prototype pollution') {
+  return github.addThread({ type: 'Issue', title, author: bots.snyk });
+}
+
+function getDelivered() {
+  return device.alertNotifier.delivered.get();
+}
+
+beforeEach(async () => {
+  await launchConnected();
+  await advanceClock(MINUTE);
+});
+
+test('opens the item from the banner', async () => {
+  addFinding();
+  await pullToRefresh();
+
+  await press(/^1 new security alert/);
+
+  expect(screen.getByRole('button', { name: 'Read conversation' })).toBeOnTheScreen();
+});
+
+test('asks for notification permission at the first alert and not before', async () => {
+  expect(device.alertNotifier.permission).toBe('undetermined');
+  addFinding();
+
+  await pullToRefresh();
+
+  expect(device.alertNotifier.permission).toBe('granted');
+});
+
+test('raises one summary notification for several alerts in one sync', async () => {
+  addFinding();
+  addFinding('[Critical] Remote code execution');
+
+  await pullToRefresh();
+
+  expect(getDelivered()).toMatchObject([
+    {
+      title: '2 new security alerts',
+      body: 'acme/api: [Critical] Remote code execution, and 1 more',
+    },
+  ]);
+});
+
+test('does not raise an alert again after new activity and a relaunch', async () => {
+  const thread = addFinding();
+  await pullToRefresh();
+  thread.pushCommit(bots.snyk);
+
+  await launch();
+  await pullToRefresh();
+
+  expect(getDelivered()).toHaveLength(1);
+  expect(screen.queryByText('1 new security alert')).toBeNull();
+});
+
+test('opens the item from its notification', async () => {
+  addFinding();
+  await pullToRefresh();
+
+  await perform(() => device.alertNotifier.pressNotification(getDelivered()[0]));
+
+  expect(screen.getByRole('button', { name: 'Read conversation' })).toBeOnTheScreen();
+});
+
+test('opens the item from its notification at a cold start', async () => {
+  addFinding();
+  await pullToRefresh();
+  environment.terminateProcess();
+
+  device.alertNotifier.pressNotification(getDelivered()[0]);
+  await launch();
+
+  expect(screen.getByRole('button', { name: 'Read conversation' })).toBeOnTheScreen();
+});

@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native';
+import { MIGRATIONS } from '../../src/services/database/migrations';
+import {
+  API_REQUEST,
+  device,
+  environment,
+  getAcceptedMutations,
+  github,
+  MINUTE,
+} from '../support/environment';
+import {
+  advanceClock,
+  getRow,
+  launch,
+  launchConnected,
+  press,
+  pullToRefresh,
+  services,
+  swipeAndPress,
+} from '../support/renderedApp';
+
+const TITLE = 'Retry payments';
+
+let thread;
+
+beforeEach(async () => {
+  thread = github.addThread({ title: TITLE });
+  await launchConnected();
+});
+
+test.each(['captivePortal', 'truncatedJson', 'timeout'])(
+  'keeps the cache and reports the connection after %s',
+  async fault => {
+    github.traffic.addFault(API_REQUEST, fault);
+    services.httpClient.defaults.timeout = fault === 'timeout' ? 20 : 0;
+
+    await pullToRefresh();
+
+    expect(screen.getByText('Can’t reach GitHub')).toBeOnTheScreen();
+    expect(getRow(TITLE)).toBeOnTheScreen();
+  },
+);
+
+test('reverts a toggle with a message when the disk is full', async () => {
+  device.isDiskFull = true;
+
+  await swipeAndPress(thread, 'Archive');
+
+  expect(screen.getByText(/Couldn’t save that change/)).toBeOnTheScreen();
+  expect(getRow(TITLE)).toBeOnTheScreen();
+  await advanceClock(MINUTE);
+  expect(getAcceptedMutations()).toEqual([]);
+});
+
+test('reports a full disk during a sync', async () => {
+  device.isDiskFull = true;
+
+  await pullToRefresh();
+
+  expect(screen.getByText(/Couldn’t save to this phone/)).toBeOnTheScreen();
+});
+
+test('recovers the cache after the database could not be opened', async () => {
+  environment.onStatement = () => {
+    throw new Error('SQLITE_CANTOPEN: unable to open database file');
+  };
+  await launch();
+  expect(screen.getByText('Can’t open your inbox')).toBeOnTheScreen();
+  environment.onStatement = null;
+
+  await press('Try again');
+
+  expect(getRow(TITLE)).toBeOnTheScreen();
+});
+
+test('asks for an update and keeps the data of a newer schema', async () => {
+  await environment.connection.execute(`PRAGMA user_version = ${MIGRATIONS.length + 1}`);
+
+  await launch();
+
+  expect(screen.getByText('Update Trilane')).toBeOnTheScreen();
+  expect(await environment.connection.execute('SELECT id FROM notifications')).toEqual([
+    { id: thread.id },
+  ]);
+});
