@@ -13,16 +13,16 @@ import { isMissingUnreadPosts } from '../triage/summarizeSubject';
 import type { Thread } from '../types/thread';
 import { waitForAll } from './waitForAll';
 
-/** About 25 pull requests in a typical inbox, well within GitHub's 10-second limit for a query. */
-const STANDARD_BATCH_SIZE = 35;
-const EXTENDED_BATCH_SIZE = 15;
+/** One page of the listing, which costs at most 5 points. A query that GitHub aborts is split. */
+const STANDARD_BATCH_SIZE = 50;
+const EXTENDED_BATCH_SIZE = 25;
 
 /**
  * Fetches the subjects of one sync. Each thread reaches `saveResults` once, with its final result,
  * so that no row moves between lanes.
  */
 export class ThreadEnricher {
-  private readonly deferredResults: SubjectResult[] = [];
+  private readonly incompleteResults: SubjectResult[] = [];
   private reviewRequestUrls: Promise<Set<string>> | undefined;
 
   constructor(
@@ -30,30 +30,18 @@ export class ThreadEnricher {
     private readonly saveResults: (results: SubjectResult[]) => Promise<void>,
   ) {}
 
-  /** Saves each thread that one request resolves, and keeps the others for `enrichDeferredThreads`. */
+  /** Keeps the threads with more unread posts than one query fetches for `enrichLongConversations`. */
   async enrichThreads(threads: Thread[]): Promise<void> {
     const [graphqlThreads, restThreads] = partition(threads, canQuerySubject);
     await waitForAll([
-      ...chunk(graphqlThreads, STANDARD_BATCH_SIZE).map(async batch => {
-        const [deferredResults, finalResults] = partition(
-          await this.fetchBatch(batch, STANDARD_WINDOW),
-          needsSecondRequest,
-        );
-        this.deferredResults.push(...deferredResults);
-        await this.saveResults(finalResults);
-      }),
+      ...chunk(graphqlThreads, STANDARD_BATCH_SIZE).map(batch => this.enrichBatch(batch)),
       this.enrichThroughRest(restThreads),
     ]);
   }
 
-  /** Resolves long conversations with a larger window, and releases by apps through REST. */
-  async enrichDeferredThreads(): Promise<void> {
-    const [conversations, releases] = partition(
-      this.deferredResults,
-      result => result.snapshot !== null,
-    );
-    await waitForAll([
-      ...chunk(conversations, EXTENDED_BATCH_SIZE).map(async batch => {
+  async enrichLongConversations(): Promise<void> {
+    await waitForAll(
+      chunk(this.incompleteResults, EXTENDED_BATCH_SIZE).map(async batch => {
         const results = await this.fetchBatch(
           batch.map(result => result.thread),
           EXTENDED_WINDOW,
@@ -66,8 +54,23 @@ export class ThreadEnricher {
           })),
         );
       }),
-      this.enrichThroughRest(releases.map(result => result.thread)),
-    ]);
+    );
+  }
+
+  private async enrichBatch(threads: Thread[]): Promise<void> {
+    const finalResults: SubjectResult[] = [];
+    const unresolvedReleases: Thread[] = [];
+    for (const result of await this.fetchBatch(threads, STANDARD_WINDOW)) {
+      const { thread, status, snapshot } = result;
+      if (snapshot && isMissingUnreadPosts(thread, snapshot)) {
+        this.incompleteResults.push(result);
+      } else if (!snapshot && status === 'complete') {
+        unresolvedReleases.push(thread);
+      } else {
+        finalResults.push(result);
+      }
+    }
+    await waitForAll([this.saveResults(finalResults), this.enrichThroughRest(unresolvedReleases)]);
   }
 
   private async enrichThroughRest(threads: Thread[]): Promise<void> {
@@ -85,10 +88,6 @@ export class ThreadEnricher {
     const reviewRequestUrls = (await this.reviewRequestUrls) ?? new Set();
     return results.map(result => restrictToViewerTeams(result, reviewRequestUrls));
   }
-}
-
-function needsSecondRequest({ thread, status, snapshot }: SubjectResult): boolean {
-  return status === 'complete' && (snapshot === null || isMissingUnreadPosts(thread, snapshot));
 }
 
 /**

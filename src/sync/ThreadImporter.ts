@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import {
   readThreadsByEnrichmentStatus,
   readThreadsById,
@@ -16,6 +17,7 @@ export class ThreadImporter {
   private readonly listedThreads = new Map<string, ListedThread>();
   private readonly savedThreadIds = new Set<string>();
   private readonly enrichmentErrors: GitHubError[] = [];
+  private readonly pendingImports: Promise<void>[] = [];
   private readonly enricher: ThreadEnricher;
 
   constructor(
@@ -25,8 +27,35 @@ export class ThreadImporter {
     this.enricher = new ThreadEnricher(context.github, results => this.saveResults(results));
   }
 
-  /** Skips a thread that an earlier call imported. If it changed since, the next poll lists it. */
-  async importThreads(threads: ListedThread[]): Promise<void> {
+  startImport(threads: ListedThread[]): void {
+    const pendingImport = this.importThreads(threads);
+    // `waitForImports` reports the rejection.
+    pendingImport.catch(noop);
+    this.pendingImports.push(pendingImport);
+  }
+
+  async waitForImports(): Promise<void> {
+    await waitForAll(this.pendingImports);
+  }
+
+  /** Completes the enrichment. Resolves with the most significant error of its requests, if any. */
+  async finishImport(): Promise<GitHubError | undefined> {
+    const retriedThreads = await readThreadsByEnrichmentStatus(
+      this.context.database,
+      this.retriedStatuses,
+    );
+    await this.enricher.enrichThreads(
+      retriedThreads.filter(thread => !this.listedThreads.has(thread.id) && !thread.doneRemotely),
+    );
+    await this.enricher.enrichLongConversations();
+    return (
+      this.enrichmentErrors.find(error => error instanceof RateLimitError) ??
+      this.enrichmentErrors[0]
+    );
+  }
+
+  /** Skips a thread that was on an earlier page. If it changed since, the next poll lists it. */
+  private async importThreads(threads: ListedThread[]): Promise<void> {
     const addedThreads = threads.filter(thread => !this.listedThreads.has(thread.id));
     addedThreads.forEach(thread => this.listedThreads.set(thread.id, thread));
     this.reportProgress();
@@ -51,22 +80,6 @@ export class ThreadImporter {
       this.enricher.enrichThreads(changedThreads),
       this.saveThreads(unchangedThreads),
     ]);
-  }
-
-  /** Completes the enrichment. Resolves with the most significant error of its requests, if any. */
-  async finishImport(): Promise<GitHubError | undefined> {
-    const retriedThreads = await readThreadsByEnrichmentStatus(
-      this.context.database,
-      this.retriedStatuses,
-    );
-    await this.enricher.enrichThreads(
-      retriedThreads.filter(thread => !this.listedThreads.has(thread.id) && !thread.doneRemotely),
-    );
-    await this.enricher.enrichDeferredThreads();
-    return (
-      this.enrichmentErrors.find(error => error instanceof RateLimitError) ??
-      this.enrichmentErrors[0]
-    );
   }
 
   private needsEnrichment(stored: Thread, listed: ListedThread): boolean {

@@ -1,6 +1,5 @@
 import { readThreadIdsNotDoneRemotely } from '../services/database/threadRepository';
-import { fetchNotificationPage } from '../services/github/fetchNotificationPage';
-import { completeListing, type Listing } from './listNotifications';
+import { listNotifications, type Listing } from './listNotifications';
 import type { SyncContext } from './SyncContext';
 import { updateThreads } from './updateThreads';
 
@@ -11,13 +10,7 @@ export async function adoptRemoteDone(context: SyncContext, listing: Listing): P
 
   // A thread can fall between two pages that shift during a listing.
   if (absentIds.length > 0 && listing.pageCount > 1) {
-    const query = { includesRead: true };
-    const secondListing = await completeListing(
-      github,
-      query,
-      await fetchNotificationPage(github, query, 1),
-    );
-    absentIds = findAbsentIds(absentIds, secondListing);
+    absentIds = findAbsentIds(absentIds, await listNotifications(github, { includesRead: true }));
   }
 
   await updateThreads(
@@ -30,6 +23,5 @@ export async function adoptRemoteDone(context: SyncContext, listing: Listing): P
 }
 
 function findAbsentIds(threadIds: string[], listing: Listing): string[] {
-  const listedIds = new Set(listing.threads.map(thread => thread.id));
-  return listing.isComplete ? threadIds.filter(id => !listedIds.has(id)) : [];
+  return listing.isComplete ? threadIds.filter(id => !listing.threadIds.has(id)) : [];
 }

@@ -1,18 +1,13 @@
 import { readSyncState } from '../services/database/syncStateRepository';
-import {
-  fetchNotificationPage,
-  type ListingQuery,
-  type NotificationPage,
-} from '../services/github/fetchNotificationPage';
+import type { ListingQuery } from '../services/github/fetchNotificationPage';
 import type { SyncState } from '../types/sync';
 import { adoptRemoteDone } from './adoptRemoteDone';
 import { deleteExpiredThreads } from './deleteExpiredThreads';
-import { completeListing, type Listing } from './listNotifications';
+import { listNotifications, type Listing } from './listNotifications';
 import { describeFailure } from './describeFailure';
 import { saveSyncState } from './saveSyncState';
 import type { SyncContext } from './SyncContext';
 import { ThreadImporter } from './ThreadImporter';
-import { waitForAll } from './waitForAll';
 
 /** A thread can be listed some time after its `updated_at`. */
 const SINCE_OVERLAP_MS = 5 * 60_000;
@@ -35,16 +30,13 @@ export async function syncNotifications(context: SyncContext, mode: SyncMode): P
     mode === 'refresh' ? ['failed', 'inaccessible'] : ['failed'],
   );
 
-  const firstPage = await fetchNotificationPage(context.github, query, 1);
-  const pendingListing = completeListing(context.github, query, firstPage);
-  await waitForAll([
-    importer.importThreads(firstPage.threads),
-    pendingListing.then(({ threads }) => importer.importThreads(threads)),
-  ]);
+  const listing = await listNotifications(context.github, query, page =>
+    importer.startImport(page.threads),
+  ).finally(() => importer.waitForImports());
+  const { firstPage } = listing;
   const enrichmentError = await importer.finishImport();
   await context.listener.onThreadsImported();
 
-  const listing = await pendingListing;
   if (mode !== 'poll') {
     await adoptRemoteDone(context, listing);
     await deleteExpiredThreads(context, firstPage.serverTime ?? 0);
@@ -52,7 +44,7 @@ export async function syncNotifications(context: SyncContext, mode: SyncMode): P
 
   const now = context.clock.getTime();
   await saveSyncState(context, {
-    ...(firstPage.isModified && getListingState(previousState, firstPage, listing, mode)),
+    ...(firstPage.isModified && getListingState(previousState, listing, mode)),
     ...(mode !== 'poll' && { lastFullSyncAt: now }),
     pollIntervalSec: firstPage.pollIntervalSec ?? previousState.pollIntervalSec,
     lastSyncAt: now,
@@ -73,10 +65,11 @@ function createPollQuery({ lastModified, lastServerTime }: SyncState): ListingQu
 /** A poll sees a part of the account, so it can set the two notices but not clear them. */
 function getListingState(
   previous: SyncState,
-  firstPage: NotificationPage,
+
   listing: Listing,
   mode: SyncMode,
 ): Partial<SyncState> {
+  const { firstPage } = listing;
   const isPoll = mode === 'poll';
   return {
     lastModified: firstPage.lastModified ?? previous.lastModified,

@@ -1,5 +1,5 @@
 /** Like `Promise.all`, but rejects only after every task has settled, so none outlives its sync. */
-export async function waitForAll(tasks: Promise<unknown>[]): Promise<void> {
+export async function waitForAll<Result>(tasks: Promise<Result>[]): Promise<Result[]> {
   await Promise.allSettled(tasks);
-  await Promise.all(tasks);
+  return Promise.all(tasks);
 }
