@@ -55,3 +55,10 @@ export async function selectFilter(page: Page, filterName: string): Promise<void
 export async function selectLane(page: Page, laneName: string): Promise<void> {
   await page.getByRole('tab', { name: new RegExp(`^${laneName}`) }).click();
 }
+
+/** Settings is the one screen that always says when a sync has completed. */
+export async function waitForFirstSync(page: Page): Promise<void> {
+  await getButton(page, 'Settings').click();
+  await page.getByText(/synced just now/).waitFor();
+  await getButton(page, 'Back').click();
+}

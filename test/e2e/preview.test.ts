@@ -1,5 +1,15 @@
 import { launchChromium } from '../../dev/browser/launchChromium';
-import { connectAccount, getButton, selectLane, swipeRow } from '../../dev/browser/previewActions';
+import {
+  clickControl,
+  connectAccount,
+  getButton,
+  longPressRow,
+  selectLane,
+  swipeRow,
+  waitForFirstSync,
+} from '../../dev/browser/previewActions';
+import { agents } from '../../dev/github/accounts';
+import { ThreadGenerator } from '../../dev/seed/ThreadGenerator';
 import { startPreviewServer } from '../../dev/server/startPreviewServer';
 
 // The flows share one file because they share one bundler, whose start dominates their duration.
@@ -72,5 +82,80 @@ describe('a pointer drag', () => {
 
     expect(getServerThread().done).toBe(true);
     expect(await page.getByText(TITLE).count()).toBe(0);
+  });
+});
+
+describe('archiving the merged and closed items of AI among 500 threads', () => {
+  const AGENT_LOGINS = Object.values(agents).map(agent => agent.login);
+  let github;
+  let expectedIds;
+
+  /** In AI: an agent opened it, and no person commented. */
+  function isFinishedAgentThread({ subject, comments }) {
+    return (
+      ['merged', 'closed'].includes(subject.state) &&
+      AGENT_LOGINS.includes(subject.author.login) &&
+      comments.every(comment => comment.author.type === 'Bot')
+    );
+  }
+
+  async function readFilterCounts() {
+    await getButton(page, /^Filter: /).click();
+    await page.getByRole('radio', { name: 'Active' }).waitFor();
+    const texts = await page.getByRole('radio').allInnerTexts();
+    await page.getByRole('radio', { name: 'Active' }).click();
+    return Object.fromEntries(
+      texts.map(text => text.split('\n')).map(([name, count]) => [name, Number(count)]),
+    );
+  }
+
+  /** Six gestures. */
+  async function archiveFinishedItems() {
+    await selectLane(page, 'AI');
+    await getButton(page, 'Search').click();
+    await page.getByRole('checkbox', { name: 'Merged or closed' }).click();
+    await longPressRow(page, / #\d+$/);
+    await getButton(page, 'Select all').click();
+    await getButton(page, 'Archive').click();
+  }
+
+  beforeEach(async () => {
+    ({ github } = server.previewGitHub);
+    github.threads = [];
+    new ThreadGenerator(github, 3).addThreads(500);
+    expectedIds = github.threads.filter(isFinishedAgentThread).map(thread => thread.id);
+    await connectAccount(page);
+    await waitForFirstSync(page);
+  });
+
+  test('marks exactly those threads done on GitHub', async () => {
+    const counts = await readFilterCounts();
+
+    await archiveFinishedItems();
+
+    while (github.threads.filter(thread => thread.done).length < expectedIds.length) {
+      await page.waitForResponse(response => response.request().method() === 'DELETE');
+    }
+    expect(github.threads.filter(thread => thread.done).map(thread => thread.id)).toEqual(
+      expectedIds,
+    );
+    await getButton(page, 'Cancel').click();
+    expect(await readFilterCounts()).toEqual({
+      ...counts,
+      Active: counts.Active - expectedIds.length,
+      Archived: counts.Archived + expectedIds.length,
+    });
+  });
+
+  test('is reversed by Undo', async () => {
+    const counts = await readFilterCounts();
+    await archiveFinishedItems();
+
+    await getButton(page, 'Undo').click();
+
+    await clickControl(page, 'Advance clock 5 minutes');
+    await getButton(page, 'Cancel').click();
+    expect(await readFilterCounts()).toEqual(counts);
+    expect(github.threads.filter(thread => thread.done)).toEqual([]);
   });
 });
