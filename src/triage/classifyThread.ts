@@ -26,8 +26,6 @@ function createNotification(thread: Thread, actorLists: ActorLists): Notificatio
   const defaultLane = LANE_BY_ACTOR_KIND[resolution.actorKind];
   const authorKind = details && classifyActor(details.creation.actor, actorLists).kind;
   return {
-    ...thread,
-    ...resolution,
     authorKind,
     defaultLane,
     lane: defaultLane,
@@ -41,6 +39,9 @@ function createNotification(thread: Thread, actorLists: ActorLists): Notificatio
     security: signals.securityAuthorKinds.includes(authorKind ?? 'human'),
     bump: signals.bump,
     severity: signals.titleSeverity ?? (authorKind === 'bot' ? signals.bodySeverity : null),
+    // Last, because adding fields after a leading spread is several times slower.
+    ...thread,
+    ...resolution,
   };
 }
 
