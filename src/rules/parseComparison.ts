@@ -1,6 +1,6 @@
 import { i18n } from '../i18n';
 import { ExpressionSyntaxError } from './ExpressionSyntaxError';
-import { FIELD_NAMES, findField, isBooleanField, type FieldName } from './fields';
+import { findField, isBooleanField, type FieldName } from './fields';
 import { parsePattern, parseSearchText, parseValue, parseValueList } from './parseLiterals';
 import type { SyntaxNode } from './syntaxTree';
 import type { TokenStream } from './TokenStream';
@@ -44,8 +44,7 @@ function parseField(stream: TokenStream): FieldName {
   }
   const field = findField(text);
   if (!field) {
-    const message = i18n.t('rules:errors.unknownField', { text, fields: FIELD_NAMES.join(', ') });
-    throw new ExpressionSyntaxError(start, message);
+    throw new ExpressionSyntaxError(start, i18n.t('rules:errors.unknownField', { text }));
   }
   return field;
 }
