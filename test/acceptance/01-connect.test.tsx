@@ -1,6 +1,7 @@
 import { seedInbox } from '../../dev/seed/seedInbox';
 import { github } from '../support/environment';
 import { answerDeviceCode, getRow, launch, press, selectLane } from '../support/renderedApp';
+import { getRuleNames, PRESET_NAMES } from '../support/ruleScreens';
 
 beforeEach(async () => {
   seedInbox(github);
@@ -17,4 +18,10 @@ test.each([
   await selectLane(laneName);
 
   expect(getRow(title)).toBeOnTheScreen();
+});
+
+test('lists the three presets under Rules', async () => {
+  await press('Rules');
+
+  expect(getRuleNames()).toEqual(PRESET_NAMES);
 });

@@ -1,0 +1,206 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { bots, users } from '../../dev/github/accounts';
+import { FIELD_NAMES } from '../../src/rules/fields';
+import { device, environment, github } from '../support/environment';
+import { getRow, press, selectLane } from '../support/renderedApp';
+import {
+  enterText,
+  getRuleNames,
+  openNewRule,
+  openRules,
+  PRESET_NAMES,
+} from '../support/ruleScreens';
+
+const RULE_NAME = 'API repository';
+
+function getConditionInput() {
+  return screen.getByLabelText('Condition');
+}
+
+async function fillNewRule() {
+  await openNewRule();
+  await enterText('Name', RULE_NAME);
+  await enterText('Condition', 'repo == “Acme/API”');
+}
+
+describe('Save', () => {
+  test('appends a new rule', async () => {
+    await fillNewRule();
+
+    await press('Save');
+
+    expect(getRuleNames()).toEqual([...PRESET_NAMES, RULE_NAME]);
+  });
+
+  test('keeps an edited rule at its index', async () => {
+    await openRules();
+    await press(/^Minor dependency updates, /);
+    await enterText('Name', RULE_NAME);
+
+    await press('Save');
+
+    expect(getRuleNames()).toEqual([RULE_NAME, ...PRESET_NAMES.slice(1)]);
+  });
+
+  test('moves matches to the selected lane', async () => {
+    github.addThread({ title: 'Add retries' });
+    await fillNewRule();
+    await press('Move to lane', 'radio');
+    await press('AI', 'radio');
+
+    await press('Save');
+
+    await press('Back');
+    await selectLane('AI');
+    expect(getRow('Add retries')).toBeOnTheScreen();
+  });
+
+  test('asks for a missing name', async () => {
+    await fillNewRule();
+    await enterText('Name', '  ');
+
+    await press('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Give this rule a name');
+  });
+
+  test.each([
+    ['Alert', 'granted'],
+    ['Archive', 'undetermined'],
+  ])('with the action %s leaves notification permission %s', async (actionName, expected) => {
+    await fillNewRule();
+    await press(actionName, 'radio');
+
+    await press('Save');
+
+    expect(device.alertNotifier.permission).toBe(expected);
+  });
+
+  test('keeps the draft when the rule cannot be stored', async () => {
+    await fillNewRule();
+    environment.onStatement = () => {
+      throw new Error('SQLITE_FULL');
+    };
+
+    await press('Save');
+
+    expect(screen.getByText(/Couldn’t save that change/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue(RULE_NAME);
+  });
+});
+
+describe('Test', () => {
+  test('shows the match count and the first five matches', async () => {
+    for (let index = 0; index < 7; index++) {
+      github.addThread();
+    }
+    github.addThread({ repo: 'acme/web' });
+    await fillNewRule();
+
+    await press('Test');
+
+    expect(screen.getByRole('heading', { name: '7 matches' })).toBeOnTheScreen();
+    expect(screen.getAllByRole('listitem')).toHaveLength(5);
+  });
+
+  test('reports the skipped matches', async () => {
+    github.addThread();
+    github.addThread().addComment(users.tomas, '@sam-dev ping');
+    await fillNewRule();
+
+    await press('Test');
+
+    expect(screen.getByText('1 match is skipped.')).toBeOnTheScreen();
+    expect(screen.getByText('Skipped: mentions you')).toBeOnTheScreen();
+  });
+
+  test('finds the matches of a disabled rule', async () => {
+    github.addThread({ title: 'Bump ky from 1.0.0 to 1.0.1', author: bots.dependabot });
+    await openRules();
+    await press('Minor dependency updates', 'switch');
+    await press(/^Minor dependency updates, /);
+
+    await press('Test');
+
+    expect(screen.getByRole('heading', { name: '1 match' })).toBeOnTheScreen();
+  });
+});
+
+describe('the condition', () => {
+  test('can be written with chips alone', async () => {
+    github.addThread().addComment(bots.vercel);
+    await openNewRule();
+
+    for (const text of ['actor', '==', '"vercel[bot]"', 'and', 'state', 'in [', 'open', ']']) {
+      await press(`Insert ${text}`);
+    }
+
+    expect(getConditionInput()).toHaveDisplayValue('actor == "vercel[bot]" and state in [open]');
+  });
+
+  test('takes a chip at the cursor', async () => {
+    await openNewRule();
+    await enterText('Condition', 'bump ==  and security');
+    fireEvent(getConditionInput(), 'selectionChange', {
+      nativeEvent: { selection: { start: 8, end: 8 } },
+    });
+
+    await press('Insert patch');
+
+    expect(getConditionInput()).toHaveDisplayValue('bump == patch and security');
+  });
+
+  test('is filled by a template', async () => {
+    await openNewRule();
+    await press('Start from a template');
+
+    await press(/^Merged and closed/);
+
+    expect(getConditionInput()).toHaveDisplayValue('state in [merged, closed]');
+  });
+
+  test('has help that lists every field', async () => {
+    await fillNewRule();
+
+    await press('Fields and operators');
+
+    expect(FIELD_NAMES.filter(field => screen.queryAllByText(field).length === 0)).toEqual([]);
+  });
+});
+
+describe('unsaved edits', () => {
+  test('remain after "Keep editing"', async () => {
+    await fillNewRule();
+    await press('Back');
+
+    await press('Keep editing');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue(RULE_NAME);
+  });
+
+  test('are dropped after "Discard changes"', async () => {
+    await fillNewRule();
+    await press('Back');
+
+    await press('Discard changes');
+
+    expect(getRuleNames()).toEqual(PRESET_NAMES);
+  });
+
+  test('need a confirmation before a template replaces them', async () => {
+    await fillNewRule();
+    await press('Start from a template');
+
+    await press(/^Merged and closed/);
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+test('closes without a confirmation when nothing was edited', async () => {
+  await openNewRule();
+
+  await press('Back');
+
+  expect(getRuleNames()).toEqual(PRESET_NAMES);
+});

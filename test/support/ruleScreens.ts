@@ -1,0 +1,28 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { launchConnected, perform, press } from './renderedApp';
+
+export const PRESET_NAMES = [
+  'Minor dependency updates',
+  'Trivial review suggestions',
+  'High-risk findings',
+];
+
+export async function openRules() {
+  await launchConnected();
+  await press('Rules');
+}
+
+export async function openNewRule() {
+  await openRules();
+  await press('New rule');
+}
+
+export function enterText(label, text) {
+  const input = screen.getByLabelText(label);
+  return perform(() => fireEvent.changeText(input, text));
+}
+
+/** The names on the Rules screen, from top to bottom. */
+export function getRuleNames() {
+  return screen.queryAllByRole('switch').map(element => element.props.accessibilityLabel);
+}
