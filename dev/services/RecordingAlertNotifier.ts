@@ -8,7 +8,7 @@ export class RecordingAlertNotifier implements AlertNotifier {
   permission: 'undetermined' | 'granted' | 'denied' = 'undetermined';
   badgeCount = 0;
   hasOpenedSystemSettings = false;
-  private pressRelay = new PressRelay();
+  private readonly pressRelay = new PressRelay();
 
   async hasPermission(): Promise<boolean> {
     return this.permission === 'granted';
@@ -49,6 +49,6 @@ export class RecordingAlertNotifier implements AlertNotifier {
   }
 
   removeAllListeners(): void {
-    this.pressRelay = new PressRelay();
+    this.pressRelay.unsubscribe();
   }
 }

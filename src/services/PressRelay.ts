@@ -15,8 +15,10 @@ export class PressRelay {
     if (this.pendingThreadIds) {
       this.reportPress(this.pendingThreadIds);
     }
-    return () => {
-      this.listener = null;
-    };
+    return () => this.unsubscribe();
+  }
+
+  unsubscribe(): void {
+    this.listener = null;
   }
 }

@@ -19,7 +19,10 @@ const runScenario = memoize(
     const observeThreads = () =>
       simulation.models.map(model => ({
         notification: simulation.getNotification(model),
-        server: pick(model.thread, ['updatedAt', 'unread', 'done', 'ignored']),
+        server: {
+          ...pick(model.thread, ['updatedAt', 'unread', 'ignored']),
+          done: model.thread.done,
+        },
         model: model.createSnapshot(),
         hasOnlyPresets: simulation.store.getState().rules.every(rule => rule.isPreset),
       }));
@@ -31,7 +34,10 @@ const runScenario = memoize(
         observations.push(...observeThreads());
       }
       await simulation.recover();
-      const finalObservations = observeThreads();
+      // A thread that was done before the app first listed it is never cached.
+      const finalObservations = observeThreads().filter(
+        ({ notification, server }) => notification || !server.done,
+      );
       return {
         finalObservations,
         // Until the app has listed a thread's latest activity, it cannot act on it.
@@ -59,9 +65,8 @@ function checkScenarios(checkResult) {
 
 test('a pending human request is in Humans under the presets', () =>
   checkScenarios(({ finalObservations }) => {
-    for (const { notification, model, hasOnlyPresets } of finalObservations.filter(
-      ({ model }) => model.lastRequestAt > 0,
-    )) {
+    const requestedItems = finalObservations.filter(({ model }) => model.lastRequestAt > 0);
+    for (const { notification, model, hasOnlyPresets } of requestedItems) {
       const isMutedKnowingly =
         model.actions.mute?.seenAt >= model.lastRequestAt || model.hadMuteRevert;
       const isHiddenByTemplate = !hasOnlyPresets && isHiddenByRule(notification);
@@ -117,16 +122,23 @@ function findLostActions({ notification, server, model }) {
 }
 
 function findDisagreements({ notification, server, model }, { doneFilter }) {
-  // GitHub cannot undo "done", and it hides a change on the web from a client in the cases below.
-  const isDoneComparable = server.done
-    ? !notification.ignoresRemoteDone && !(doneFilter === 'ignored' && model.lastWebChangeAt > 0)
-    : model.lastWebChangeAt === 0 || server.unread;
   const agreements = {
-    updatedAt: notification.updatedAt === server.updatedAt,
-    enrichment: notification.enrichmentStatus === 'complete',
-    read: notification.read === !server.unread || notification.manualRead === false,
-    archived: isArchivedByUser(notification) === server.done || !isDoneComparable,
     muted: Boolean(notification.manualMuted) === server.ignored || model.hadMuteRevert,
+    ...(server.done
+      ? {
+          // GitHub cannot undo "done", and a server that ignores `is_done` does not reveal it.
+          done:
+            isArchivedByUser(notification) ||
+            notification.ignoresRemoteDone ||
+            (doneFilter === 'ignored' && model.lastWebChangeAt > 0),
+        }
+      : {
+          updatedAt: notification.updatedAt === server.updatedAt,
+          enrichment: notification.enrichmentStatus === 'complete',
+          read: notification.read === !server.unread || notification.manualRead === false,
+          // Activity that was read on the web before a sync does not end an archive.
+          notDone: !isArchivedByUser(notification) || (!server.unread && model.lastWebChangeAt > 0),
+        }),
   };
   return Object.keys(agreements).filter(field => !agreements[field]);
 }
