@@ -151,3 +151,16 @@ test('a reconnect with the lock on stores a protected token', async () => {
 
   expect(await device.keychain.listItems()).toEqual(['protected']);
 });
+
+test('a reconnect from the help sheet lists older threads that the new token can access', async () => {
+  await launchConnected();
+  await press('Settings');
+  await press(/^Missing notifications/);
+  await press('Connect again');
+  github.runInPast(600, () => github.addThread({ title: 'Organization thread' }));
+
+  await connectWithToken();
+
+  await press('Back');
+  expect(getRow('Organization thread')).toBeOnTheScreen();
+});

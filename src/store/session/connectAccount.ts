@@ -1,6 +1,7 @@
 import { replaceAccount } from '../../services/database/accountRepository';
 import { migrateDatabase } from '../../services/database/migrations';
 import type { Account, Credentials } from '../../types/account';
+import { refreshInbox } from '../sync/refreshInbox';
 import { toastDismissed } from '../toast/toastSlice';
 import type { AppThunk } from '../types';
 import { signedOut } from './sessionSlice';
@@ -11,7 +12,8 @@ import { startSession, stopSession } from './startSession';
  * `credentials` into its actions.
  */
 export function connectAccount(account: Account, credentials: Credentials): AppThunk {
-  return async (dispatch, _getState, { services: { tokenStore } }) => {
+  return async (dispatch, getState, { services: { tokenStore } }) => {
+    const isReconnect = getState().session.account?.id === account.id;
     dispatch(stopSession());
     try {
       // In this order, a token is never stored beside another account's queue.
@@ -22,6 +24,10 @@ export function connectAccount(account: Account, credentials: Credentials): AppT
     } catch (error) {
       dispatch(signedOut());
       throw error;
+    }
+    if (isReconnect) {
+      // The new token can have access to older threads, which a poll would not list.
+      void dispatch(refreshInbox());
     }
   };
 }
