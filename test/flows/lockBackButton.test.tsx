@@ -19,11 +19,12 @@ test('Android’s back button leaves the locked app and changes nothing behind t
   const exitApp = jest.spyOn(BackHandler, 'exitApp');
   await launchAndUnlock();
   await press('Settings');
+  await press(/^Lock after/);
   await lockAndFailPrompt();
 
   await pressBackButton();
 
   expect(exitApp).toHaveBeenCalledTimes(1);
   await retryAndPassPrompt();
-  expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Immediately' })).toBeOnTheScreen();
 });
