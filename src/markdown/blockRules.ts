@@ -6,6 +6,7 @@ import { MAX_NESTING_DEPTH } from './limits';
 export const MAX_BLOCK_LEVEL = 2 * MAX_NESTING_DEPTH;
 
 const CODE_INDENT = 4;
+const PRE_END_TAG = '</pre>';
 const DETAILS_TAGS = ['details', 'summary'];
 
 /** Emits each line past `MAX_BLOCK_LEVEL` as a paragraph. markdown-it's own limit discards it. */
@@ -19,6 +20,30 @@ export function parseOverNestedLine(state: StateBlock, startLine: number): boole
   inlineToken.children = [];
   state.push('paragraph_close', 'p', -1);
   state.line = startLine + 1;
+  return true;
+}
+
+/** Extends an HTML block that a blank line ended inside `<pre>`, so that the code stays literal. */
+export function continuePreformattedHtml(
+  state: StateBlock,
+  startLine: number,
+  endLine: number,
+): boolean {
+  const htmlToken = state.tokens.at(-1);
+  if (htmlToken?.type !== 'html_block' || !htmlToken.map || !endsInsidePre(htmlToken.content)) {
+    return false;
+  }
+  const endTagOffset = state.src.indexOf(PRE_END_TAG, state.bMarks[startLine]);
+  if (endTagOffset === -1 || endTagOffset > getLineEndOffset(state, endLine - 1)) {
+    return false;
+  }
+  let lastLine = startLine;
+  while (getLineEndOffset(state, lastLine) < endTagOffset) {
+    lastLine += 1;
+  }
+  state.line = lastLine + 1;
+  htmlToken.content += state.getLines(htmlToken.map[1], state.line, state.blkIndent, true);
+  htmlToken.map[1] = state.line;
   return true;
 }
 
@@ -56,6 +81,15 @@ function isHtmlRun(state: StateBlock, startLine: number, endLine: number): boole
     }
   }
   return false;
+}
+
+function endsInsidePre(html: string): boolean {
+  const startTagOffset = Math.max(html.lastIndexOf('<pre>'), html.lastIndexOf('<pre '));
+  return startTagOffset > html.lastIndexOf(PRE_END_TAG) && !html.startsWith('<!--');
+}
+
+function getLineEndOffset(state: StateBlock, line: number): number {
+  return state.eMarks[line] ?? state.src.length;
 }
 
 function getLeadingTagName(state: StateBlock, line: number): string {

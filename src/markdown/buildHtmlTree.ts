@@ -5,7 +5,7 @@ import { createHtmlReader } from './readHtml';
 
 /**
  * Merges Markdown tokens and raw HTML into one tree, because a tag can open in one block and close
- * in another. The result equals parsing markdown-it's HTML output, without the cost of that string.
+ * in another.
  */
 export function buildHtmlTree(blockTokens: Token[]): HtmlNode[] {
   const builder = new HtmlTreeBuilder();

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { clamp, sumBy } from 'es-toolkit';
 import { LINE_BREAK } from './groupIntoBlocks';
 import type { MarkdownNode } from './nodes';
 
@@ -7,9 +7,11 @@ export const CELL_PADDING = 10;
 const CHARACTER_WIDTH = 8;
 /** Covers short words of wide letters, which exceed the average `CHARACTER_WIDTH`. */
 const TEXT_WIDTH_MARGIN = 6;
-const UNSIZED_IMAGE_WIDTH = 110;
+const UNSIZED_IMAGE_WIDTH = 124;
 const MIN_IMAGE_WIDTH = 48;
-const MAX_CONTENT_WIDTH = 220;
+/** Two screenshots fit side by side on a phone of average width. */
+const MAX_IMAGE_WIDTH = 136;
+const MAX_CONTENT_WIDTH = 200;
 
 /** Flexbox has no table layout, so columns are sized in points from an estimate of their content. */
 export function estimateCellWidth(cell: MarkdownNode): number {
@@ -27,7 +29,11 @@ function estimateBlockWidth(block: MarkdownNode): number {
     case 'imageRow':
       return sumBy(block.children, estimateBlockWidth);
     case 'image':
-      return Math.max(block.attributes.image?.width ?? UNSIZED_IMAGE_WIDTH, MIN_IMAGE_WIDTH);
+      return clamp(
+        block.attributes.image?.width ?? UNSIZED_IMAGE_WIDTH,
+        MIN_IMAGE_WIDTH,
+        MAX_IMAGE_WIDTH,
+      );
     default:
       return MAX_CONTENT_WIDTH;
   }

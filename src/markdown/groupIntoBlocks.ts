@@ -1,4 +1,5 @@
 import { groupConsecutive } from './groupConsecutive';
+import { MAX_TEXT_LINE_COUNT } from './limits';
 import { createNode, type Alignment, type MarkdownNode } from './nodes';
 
 /** The content of the `text` node that stands for `<br>`. */
@@ -7,7 +8,7 @@ export const LINE_BREAK = '\n';
 /** Wraps each run of `text` and `image` nodes in blocks. Blocks in `nodes` pass through. */
 export function groupIntoBlocks(nodes: MarkdownNode[], alignment?: Alignment): MarkdownNode[] {
   if (nodes.every(isText)) {
-    return wrapInParagraph(nodes, alignment);
+    return wrapInParagraphs(nodes, alignment);
   }
   return groupConsecutive(nodes, node => isText(node) || isImage(node)).flatMap(
     ({ key: isInline, items }) => (isInline ? wrapInlineNodes(items, alignment) : items),
@@ -17,14 +18,25 @@ export function groupIntoBlocks(nodes: MarkdownNode[], alignment?: Alignment): M
 /** A native Text cannot contain an image, so a line with images is a row of images and paragraphs. */
 function wrapInlineNodes(nodes: MarkdownNode[], alignment?: Alignment): MarkdownNode[] {
   if (!nodes.some(isImage)) {
-    return wrapInParagraph(nodes, alignment);
+    return wrapInParagraphs(nodes, alignment);
   }
   return groupConsecutive(nodes, node => node.content === LINE_BREAK).flatMap(({ items: line }) => {
     const children = groupConsecutive(line, isImage).flatMap(({ key: areImages, items }) =>
-      areImages ? items : wrapInParagraph(items, alignment),
+      areImages ? items : wrapInParagraphs(items, alignment),
     );
     return line.some(isImage) ? [createNode('imageRow', children, { alignment })] : children;
   });
+}
+
+function wrapInParagraphs(textNodes: MarkdownNode[], alignment?: Alignment): MarkdownNode[] {
+  if (textNodes.length <= MAX_TEXT_LINE_COUNT) {
+    return wrapInParagraph(textNodes, alignment);
+  }
+  let lineIndex = 0;
+  return groupConsecutive(textNodes, node => {
+    lineIndex += node.content === LINE_BREAK ? 1 : 0;
+    return Math.floor(lineIndex / MAX_TEXT_LINE_COUNT);
+  }).flatMap(({ items }) => wrapInParagraph(items, alignment));
 }
 
 /** Returns no paragraph when `textNodes` is only whitespace. */

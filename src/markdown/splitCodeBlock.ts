@@ -2,14 +2,11 @@ import { chunk } from 'es-toolkit';
 import { getDiffLineKind, type DiffLineKind } from './diffLines';
 import { groupConsecutive } from './groupConsecutive';
 import { highlightCode, type CodeToken } from './highlightCode';
-import { MAX_HIGHLIGHT_LENGTH } from './limits';
+import { MAX_HIGHLIGHT_LENGTH, MAX_TEXT_LINE_COUNT } from './limits';
 
 export const SUGGESTION_LANGUAGE = 'suggestion';
 
 const DIFF_LANGUAGES = ['diff', 'patch'];
-
-/** iOS draws each Text into one bitmap, so a long log is split into several. */
-const MAX_SEGMENT_LINE_COUNT = 100;
 
 /** Consecutive lines with one background. */
 export interface CodeSegment {
@@ -25,7 +22,7 @@ export function splitCodeBlock(code: string, language: string): CodeSegment[] {
   }
   return groupConsecutive(code.split('\n'), line => getLineKind(line, appliedLanguage)).flatMap(
     ({ key: lineKind, items }) =>
-      chunk(items, MAX_SEGMENT_LINE_COUNT).map(lines => ({
+      chunk(items, MAX_TEXT_LINE_COUNT).map(lines => ({
         lineKind,
         tokens: [{ kind: 'plain', text: lines.join('\n') }],
       })),

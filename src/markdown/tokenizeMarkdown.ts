@@ -1,6 +1,11 @@
 import MarkdownIt, { type Token } from 'markdown-it';
 import footnotePlugin from 'markdown-it-footnote';
-import { MAX_BLOCK_LEVEL, parseIndentedHtml, parseOverNestedLine } from './blockRules';
+import {
+  continuePreformattedHtml,
+  MAX_BLOCK_LEVEL,
+  parseIndentedHtml,
+  parseOverNestedLine,
+} from './blockRules';
 import { removeMultilineComments } from './removeMultilineComments';
 
 const parser = new MarkdownIt({
@@ -14,6 +19,7 @@ const parser = new MarkdownIt({
   .disable('footnote_inline');
 
 parser.block.ruler.before('table', 'over_nested_line', parseOverNestedLine);
+parser.block.ruler.before('table', 'preformatted_html', continuePreformattedHtml);
 parser.block.ruler.before('code', 'indented_html', parseIndentedHtml);
 // The inline rule links URLs. This slower pass adds only email addresses, which `convertText` links.
 parser.core.ruler.disable('linkify');

@@ -25,6 +25,7 @@ const styles = StyleSheet.create({
   body: { gap: space[8] },
   laterHeading: { marginTop: space[8] },
   list: { gap: space[4] },
+  thematicBreak: { paddingVertical: space[4] },
   tableRow: { flexDirection: 'row' },
   imageRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space[4] },
   paragraph: { maxWidth: '100%' },
@@ -82,7 +83,11 @@ const renderText: NodeRenderer = (node, _children, _ancestors, textStyles) => {
 };
 
 export const NODE_RENDERERS: Record<NodeType, NodeRenderer> = {
-  body: createViewRenderer(styles.body),
+  body: (_node, children) => (
+    <View testID="markdown-body" style={styles.body}>
+      {children}
+    </View>
+  ),
   heading1: renderHeading,
   heading2: renderHeading,
   heading3: renderHeading,
@@ -115,7 +120,11 @@ export const NODE_RENDERERS: Record<NodeType, NodeRenderer> = {
   codeBlock: ({ key, content, attributes }) => (
     <CodePanel key={key} code={content} language={attributes.language ?? ''} />
   ),
-  thematicBreak: ({ key }) => <Hairline key={key} />,
+  thematicBreak: ({ key }) => (
+    <View key={key} style={styles.thematicBreak}>
+      <Hairline />
+    </View>
+  ),
   imageRow: ({ key, attributes: { alignment = 'left' } }, children) => (
     <View key={key} style={[styles.imageRow, { justifyContent: JUSTIFICATIONS[alignment] }]}>
       {children}

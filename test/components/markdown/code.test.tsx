@@ -62,3 +62,11 @@ test('copies the code', () => {
 
   expect(device.clipboardText).toBe(CODE);
 });
+
+test('keeps the code after a blank line in a nested pre element literal', () => {
+  renderMarkdown(
+    '<blockquote>\n<pre lang="py"><code>class A:\n\n    # &quot;a&quot;\n\n__init__()\n</code></pre>\n</blockquote>',
+  );
+
+  expect(getTextBlocks()).toEqual(['py', 'class A:\n\n    # "a"\n\n__init__()']);
+});

@@ -1,4 +1,4 @@
-import { MAX_NESTING_DEPTH } from '../../../src/markdown/limits';
+import { MAX_NESTING_DEPTH, MAX_TEXT_LINE_COUNT } from '../../../src/markdown/limits';
 import { getRenderedText, getTextBlocks, renderMarkdown } from '../../support/renderedMarkdown';
 
 const MAX_BODY_LENGTH = 65_536;
@@ -52,4 +52,10 @@ test('resumes formatting after content that is nested too deeply', () => {
   renderMarkdown(`${'- '.repeat(50)}Deep\n\n> [!TIP]\n> After`);
 
   expect(getRenderedText()).toMatch(/Deep Tip After$/);
+});
+
+test('splits a pasted log into several paragraphs', () => {
+  renderMarkdown('line\n'.repeat(MAX_TEXT_LINE_COUNT + 5));
+
+  expect(getTextBlocks().map(text => text.split('\n').length)).toEqual([MAX_TEXT_LINE_COUNT, 5]);
 });
