@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Building from 'lucide-react-native/icons/building';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +11,7 @@ import { Sheet } from '../ui/Sheet';
 import { GitHubSettingsRow } from './GitHubSettingsRow';
 
 const CAUSES = [
-  { name: 'sso', page: 'tokens', icon: ShieldAlert, color: 'orange' },
+  { name: 'sso', page: 'tokens', icon: KeyRound, color: 'orange' },
   { name: 'approval', page: 'appAccess', icon: Building, color: 'purple' },
   { name: 'delivery', page: 'notifications', icon: BellOff, color: 'blue' },
 ] as const;

@@ -1,4 +1,4 @@
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/storeHooks';
@@ -14,7 +14,7 @@ export function SsoBanner(): ReactElement {
     <>
       {hasPartialResults && (
         <Banner
-          icon={ShieldAlert}
+          icon={KeyRound}
           color="orange"
           message={t('ssoBanner')}
           onPress={() => setIsHelpOpen(true)}
