@@ -4,6 +4,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { searchChanged } from '../../store/inbox/inboxViewSlice';
 import { IconButton } from '../ui/IconButton';
@@ -11,10 +12,14 @@ import { Label } from '../ui/Label';
 import { HeaderRow } from './HeaderRow';
 import { StateFilterMenu } from './StateFilterMenu';
 
+/** Below this width, the large title leaves too little room for the longest filter name. */
+const LARGE_TITLE_MIN_WIDTH = 350;
+
 export function InboxHeader(): ReactElement {
   const { t } = useTranslation('inbox');
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+const titleVariant = useSafeAreaFrame().width < LARGE_TITLE_MIN_WIDTH ? 'title' : 'largeTitle';
   return (
     <HeaderRow
       actions={
@@ -37,7 +42,7 @@ export function InboxHeader(): ReactElement {
         </>
       }
     >
-      <Label role="heading" variant="largeTitle" allowFontScaling={false}>
+      <Label role="heading" variant={titleVariant} allowFontScaling={false}>
         {t('title')}
       </Label>
       <StateFilterMenu />
