@@ -1,6 +1,6 @@
 import { i18n } from '../../i18n';
 import type { ActorListKind } from '../../types/actor';
-import { saveActorList } from '../settings/settingsThunks';
+import { saveActorList, updateActorLists } from '../settings/settingsThunks';
 import { showToast } from '../toast/toastThunks';
 import type { AppThunk } from '../types';
 
@@ -8,10 +8,7 @@ import type { AppThunk } from '../types';
 export function reclassifyActor(login: string, kind: ActorListKind): AppThunk {
   return async (dispatch, getState) => {
     const previousLists = getState().actorLists;
-    const undo: AppThunk = async () => {
-      await dispatch(saveActorList('ai', previousLists.ai));
-      await dispatch(saveActorList('bot', previousLists.bot));
-    };
+    const undo = updateActorLists(() => previousLists);
     if (await dispatch(saveActorList(kind, [...previousLists[kind], login]))) {
       dispatch(showToast('success', i18n.t(`explanation:treatedAs.${kind}`, { login }), undo));
     }
