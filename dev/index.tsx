@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../App';
 import { ScreenOptionsContext } from '../src/navigation/AppNavigator';
 import { getStore } from '../src/store/createStore';
+import { defineBackgroundSync } from '../src/store/sync/defineBackgroundSync';
 import { refreshInbox } from '../src/store/sync/refreshInbox';
 import type { Services } from '../src/types/services';
 import { createBrowserDevice } from './preview/createBrowserDevice';
@@ -24,6 +25,7 @@ async function startPreview(): Promise<void> {
     },
   };
 
+  defineBackgroundSync(services);
   registerRootComponent(() => (
     <ScreenOptionsContext value={SCREEN_OPTIONS}>
       <App services={services} />

@@ -1,6 +1,7 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
 import type { FakeDevice } from '../services/FakeDevice';
 import { BiometricControl } from './BiometricControl';
+import { DeliveredNotifications } from './DeliveredNotifications';
 import { sendControlCommand, type ControlCommand } from './sendControlCommand';
 
 const CLOCK_STEPS = [
@@ -29,6 +30,12 @@ export function PreviewControls({ device, onRefresh }: PreviewControlsProps): Re
   async function advanceClock(durationMs: number): Promise<void> {
     await sendControlCommand('advance-clock', durationMs);
     device.platform.clock.advance(durationMs);
+  }
+
+  /** The system runs the task no sooner than 15 minutes after the last run. */
+  async function runBackgroundTask(): Promise<void> {
+    await advanceClock(15 * 60_000);
+    await device.backgroundScheduler.runRegisteredTask();
   }
 
   async function resetPreview(): Promise<void> {
@@ -62,6 +69,7 @@ export function PreviewControls({ device, onRefresh }: PreviewControlsProps): Re
           onChange={event => device.appStatus.set(event.target.checked ? 'background' : 'active')}
         />
       </label>
+      <button onClick={runBackgroundTask}>Run background task</button>
       <BiometricControl biometrics={device.biometrics} />
       {CLOCK_STEPS.map(({ label, durationMs }) => (
         <button key={label} onClick={() => advanceClock(durationMs)}>
@@ -69,6 +77,7 @@ export function PreviewControls({ device, onRefresh }: PreviewControlsProps): Re
         </button>
       ))}
       <button onClick={resetPreview}>Reset</button>
+      <DeliveredNotifications device={device} />
     </>
   );
 }

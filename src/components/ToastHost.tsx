@@ -19,7 +19,7 @@ import { BottomBarRegistryContext } from '../hooks/useToastClearance';
 import { toastDismissed, type Toast } from '../store/toast/toastSlice';
 import { undoToastAction } from '../store/toast/toastThunks';
 import { UNDO_WINDOW_MS } from '../sync/queue/MutationSender';
-import { cornerRadius, space, usePalette } from '../theme';
+import { cornerRadius, FLOATING_SHADOW, space, usePalette } from '../theme';
 import { Icon } from './ui/Icon';
 import { Label } from './ui/Label';
 import { TextButton } from './ui/TextButton';
@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     paddingLeft: space[16],
     paddingRight: space[8],
     borderRadius: cornerRadius.card,
-    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.2)',
+    boxShadow: FLOATING_SHADOW,
   },
   message: { flex: 1, paddingVertical: 14 },
 });

@@ -1,14 +1,16 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { useIsBehindLock } from './useIsBehindLock';
 
 /**
  * While `isEnabled`, Android's back button calls `onBack` and does not navigate. The handler that
  * was enabled last has priority.
  */
 export function useBackButton(isEnabled: boolean, onBack: () => void): void {
+  const isBehindLock = useIsBehindLock();
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') {
+    if (!isEnabled || isBehindLock || Platform.OS !== 'android') {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -16,5 +18,5 @@ export function useBackButton(isEnabled: boolean, onBack: () => void): void {
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, [isBehindLock, isEnabled]);
 }

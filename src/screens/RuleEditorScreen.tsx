@@ -8,7 +8,7 @@ import { ConditionInput } from '../components/rules/ConditionInput';
 import { RuleTestSheet } from '../components/rules/RuleTestSheet';
 import { SyntaxHelp } from '../components/rules/SyntaxHelp';
 import { TemplatePicker } from '../components/rules/TemplatePicker';
-import { useDiscardConfirmation } from '../components/rules/useDiscardConfirmation';
+import { useDiscardConfirmation } from '../components/ui/useDiscardConfirmation';
 import { useRuleDraft } from '../components/rules/useRuleDraft';
 import { InsetCard } from '../components/ui/InsetCard';
 import { LabeledInput } from '../components/ui/LabeledInput';
@@ -37,7 +37,10 @@ export function RuleEditorScreen({
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
   const [isTestOpen, setIsTestOpen] = useState(false);
-  const { confirmDiscard, confirmationSheet } = useDiscardConfirmation(hasEdits && !isSaved);
+  const { confirmDiscard, confirmationSheet } = useDiscardConfirmation(
+    hasEdits && !isSaved,
+    t('discard', { returnObjects: true }),
+  );
 
   const { error } = useMemo(() => parseExpression(draft.expression), [draft.expression]);
   const isErrorShown = error !== null && (isSubmitted || draft.expression !== '');

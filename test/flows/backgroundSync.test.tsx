@@ -1,4 +1,5 @@
 import { bots, users } from '../../dev/github/accounts';
+import { disconnectAccount } from '../../src/store/session/disconnectAccount';
 import { saveSettings } from '../../src/store/settings/settingsThunks';
 import {
   clearRequests,
@@ -19,6 +20,7 @@ import {
   toggle,
   waitForResponses,
 } from '../support/headlessApp';
+import { storeLockedAccount } from '../support/lockState';
 
 function addFinding() {
   return github.addThread({ title: '[High] Prototype pollution', author: bots.snyk });
@@ -155,4 +157,22 @@ test('reports a toggle that GitHub refused in the background at the next launch'
   expect(store.getState().toast.current.message).toMatch(
     'GitHub couldn’t archive “Retry payments”',
   );
+});
+
+test('ends without a prompt when the lock protects the token', async () => {
+  await launchConnected();
+  await storeLockedAccount();
+
+  await runTaskInNewProcess();
+
+  expect(device.biometrics.promptCount).toBe(0);
+  expect(github.traffic.requests).toEqual([]);
+});
+
+test('is unregistered by a disconnect', async () => {
+  await launchConnected();
+
+  await store.dispatch(disconnectAccount());
+
+  expect(device.backgroundScheduler.isRegistered).toBe(false);
 });

@@ -6,6 +6,7 @@ import { setUpTests } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../App';
 import { storeConnectedAccount } from '../../dev/services/storeConnectedAccount';
+import { defineBackgroundSync } from '../../src/store/sync/defineBackgroundSync';
 import type { Services } from '../../src/types/services';
 import { clock, environment, github, SECOND } from './environment';
 
@@ -39,6 +40,7 @@ export async function perform(action) {
 export function renderApp() {
   renderResult?.unmount();
   services = environment.startProcess();
+  defineBackgroundSync(services);
   renderResult = render(
     <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
       <App services={services} />

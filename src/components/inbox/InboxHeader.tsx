@@ -19,7 +19,7 @@ export function InboxHeader(): ReactElement {
   const { t } = useTranslation('inbox');
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-const titleVariant = useSafeAreaFrame().width < LARGE_TITLE_MIN_WIDTH ? 'title' : 'largeTitle';
+  const titleVariant = useSafeAreaFrame().width < LARGE_TITLE_MIN_WIDTH ? 'title' : 'largeTitle';
   return (
     <HeaderRow
       actions={

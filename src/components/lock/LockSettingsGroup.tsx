@@ -1,16 +1,14 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import Timer from 'lucide-react-native/icons/timer';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useIsBiometricsEnrolled } from '../../hooks/useIsBiometricsEnrolled';
 import { setLockEnabled } from '../../store/lock/setLockEnabled';
 import { saveSettings } from '../../store/settings/settingsThunks';
 import { LOCK_TIMEOUTS_SEC } from '../../types/settings';
+import { ChoiceRow } from '../settings/ChoiceRow';
 import { CardFootnote } from '../ui/CardFootnote';
-import { ChoiceSheet } from '../ui/ChoiceSheet';
-import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { InsetCard } from '../ui/InsetCard';
 import { ListRow } from '../ui/ListRow';
@@ -22,7 +20,6 @@ export function LockSettingsGroup(): ReactElement {
   const dispatch = useAppDispatch();
   const isEnrolled = useIsBiometricsEnrolled();
   const { lockEnabled, lockTimeoutSec } = useAppSelector(state => state.settings);
-  const [isChoosingTimeout, setIsChoosingTimeout] = useState(false);
   // The passcode can still turn off a lock whose biometrics were removed.
   const isUnavailable = !isEnrolled && !lockEnabled;
   return (
@@ -42,25 +39,16 @@ export function LockSettingsGroup(): ReactElement {
           }
         />
         {lockEnabled && (
-          <ListRow
-            leading={<IconTile icon={Timer} color="green" />}
+          <ChoiceRow
+            icon={Timer}
             title={t('timeout')}
-            value={t(`timeouts.${lockTimeoutSec}`)}
-            trailing={<Icon icon={ChevronRight} color="labelSecondary" />}
-            onPress={() => setIsChoosingTimeout(true)}
+            choices={LOCK_TIMEOUTS_SEC.map(key => ({ key, title: t(`timeouts.${key}`) }))}
+            selectedKey={lockTimeoutSec}
+            onChoose={timeoutSec => dispatch(saveSettings({ lockTimeoutSec: timeoutSec }))}
           />
         )}
       </InsetCard>
       {isUnavailable && <CardFootnote text={t('notEnrolled')} />}
-      {isChoosingTimeout && (
-        <ChoiceSheet
-          title={t('timeout')}
-          choices={LOCK_TIMEOUTS_SEC.map(key => ({ key, title: t(`timeouts.${key}`) }))}
-          selectedKey={lockTimeoutSec}
-          onChoose={timeoutSec => dispatch(saveSettings({ lockTimeoutSec: timeoutSec }))}
-          onClose={() => setIsChoosingTimeout(false)}
-        />
-      )}
     </>
   );
 }

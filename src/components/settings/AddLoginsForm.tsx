@@ -11,13 +11,17 @@ import { CardFootnote } from '../ui/CardFootnote';
 import { InsetCard } from '../ui/InsetCard';
 import { LabeledInput } from '../ui/LabeledInput';
 import { PillButton } from '../ui/PillButton';
-import { UnsavedLoginsGuard } from './UnsavedLoginsGuard';
+import { useDiscardConfirmation } from '../ui/useDiscardConfirmation';
 
 export function AddLoginsForm({ kind }: { kind: ActorListKind }): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'actorList' });
   const dispatch = useAppDispatch();
   const listedLogins = useAppSelector(state => state.actorLists[kind]);
   const [text, setText] = useState('');
+  const { confirmationSheet } = useDiscardConfirmation(
+    text.trim() !== '',
+    t('discard', { returnObjects: true }),
+  );
   const [errorMessage, setErrorMessage] = useState<string>();
 
   function changeText(newText: string): void {
@@ -59,7 +63,7 @@ export function AddLoginsForm({ kind }: { kind: ActorListKind }): ReactElement {
           )}
         </View>
         <PillButton icon={Plus} label={t('add')} onPress={submitText} />
-        <UnsavedLoginsGuard hasUnsavedText={text.trim() !== ''} />
+        {confirmationSheet}
       </View>
     </InsetCard>
   );

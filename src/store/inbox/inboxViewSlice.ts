@@ -3,6 +3,7 @@ import type { SearchCriteria } from '../../triage/searchNotifications';
 import type { StateFilter } from '../../triage/stateFilters';
 import type { Lane } from '../../types/actor';
 import type { ListedThread } from '../../types/thread';
+import { sessionStarted } from '../session/sessionSlice';
 
 /** `cleared` lists what rules archived, muted or collapsed. */
 export type InboxFilter = StateFilter | 'cleared';
@@ -59,6 +60,8 @@ export const inboxViewSlice = createSlice({
       }
     },
   },
+  // A search can name a repository of the previous account.
+  extraReducers: builder => builder.addCase(sessionStarted, () => initialState),
 });
 
 export const {

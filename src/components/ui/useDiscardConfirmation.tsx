@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmationSheet } from '../ui/ConfirmationSheet';
+import { ConfirmationSheet } from './ConfirmationSheet';
 
 interface DiscardConfirmation {
   /** Calls `discard` at once when there are no edits, and otherwise after the user confirms. */
@@ -10,8 +9,10 @@ interface DiscardConfirmation {
 }
 
 /** While `hasEdits` is true, leaving the screen also needs the confirmation. */
-export function useDiscardConfirmation(hasEdits: boolean): DiscardConfirmation {
-  const { t } = useTranslation('rules');
+export function useDiscardConfirmation(
+  hasEdits: boolean,
+  text: Record<'title' | 'message' | 'confirm' | 'cancel', string>,
+): DiscardConfirmation {
   const navigation = useNavigation();
   const [request, setRequest] = useState<{ discard(): void } | null>(null);
   usePreventRemove(hasEdits, ({ data }) =>
@@ -21,10 +22,10 @@ export function useDiscardConfirmation(hasEdits: boolean): DiscardConfirmation {
     confirmDiscard: discard => (hasEdits ? setRequest({ discard }) : discard()),
     confirmationSheet: request && (
       <ConfirmationSheet
-        title={t('discard.title')}
-        message={t('discard.message')}
-        confirmLabel={t('discard.confirm')}
-        cancelLabel={t('discard.cancel')}
+        title={text.title}
+        message={text.message}
+        confirmLabel={text.confirm}
+        cancelLabel={text.cancel}
         onConfirm={request.discard}
         onClose={() => setRequest(null)}
       />
