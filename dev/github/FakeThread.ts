@@ -3,6 +3,7 @@ import type {
   FakeComment,
   FakeEvent,
   FakeGitHubOptions,
+  FakeInlineComment,
   FakeReview,
   FakeSubject,
   InlineCommentInput,
@@ -69,6 +70,10 @@ export class FakeThread {
     return this.doneAt !== null;
   }
 
+  get inlineComments(): FakeInlineComment[] {
+    return this.reviews.flatMap(review => review.comments);
+  }
+
   addComment(author: FakeAccount | null, body: string = 'Looks reasonable to me.'): this {
     const createdAt = this.recordActivity(author, 'comment', this.findMentionReason(body));
     this.comments.push({ id: this.environment.createId(), author, body, createdAt });
@@ -95,6 +100,16 @@ export class FakeThread {
       })),
     });
     return author ? this.withdrawReviewRequest(author) : this;
+  }
+
+  /** Replies in the thread of the newest inline comment. Each reply has its own empty review. */
+  addReply(author: FakeAccount | null, body: string): this {
+    const previous = this.inlineComments.at(-1);
+    if (!previous) {
+      throw new Error(`Thread id=${this.id} has no inline comment to reply to.`);
+    }
+    const { id, path, diffHunk, inReplyToId = id } = previous;
+    return this.addReview(author, { comments: [{ body, path, diffHunk, inReplyToId }] });
   }
 
   requestReview(actor: FakeAccount, target: Reviewer = this.environment.viewer): this {

@@ -40,6 +40,7 @@ export interface InlineCommentInput {
   inReplyToId?: number;
   isResolved?: boolean;
   isOutdated?: boolean;
+  isMinimized?: boolean;
 }
 
 export interface FakeInlineComment extends FakeComment, InlineCommentInput {}
@@ -71,6 +72,9 @@ export interface FakeSubject {
   state: 'open' | 'draft' | 'closed' | 'merged';
   checks: 'SUCCESS' | 'FAILURE' | 'PENDING' | null;
   headBranch: string;
+  /** The owner of the fork that holds `headBranch`. */
+  forkOwner?: string;
+  diffStat?: { fileCount: number; additionCount: number; deletionCount: number };
   labels: string[];
   access: 'granted' | 'forbidden' | 'repositoryDeleted' | 'subjectDeleted';
   /** The repository's new name. The notification keeps the old one. */

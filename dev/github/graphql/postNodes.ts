@@ -1,8 +1,13 @@
 import type { FakeAccount } from '../accounts';
 import type { FakeGitHub } from '../FakeGitHub';
-import type { FakeComment, FakeEvent, FakeReview, Reviewer } from '../model';
+import type { FakeComment, FakeEvent, FakeInlineComment, FakeReview, Reviewer } from '../model';
 import { formatTimestamp, getAvatarUrl } from '../urls';
 import { createConnection, TypedError, type PageArguments } from './connections';
+
+/** GraphQL's `id`, which REST reports as `node_id`. */
+export function getNodeId(comment: FakeComment): string {
+  return `C_${comment.id}`;
+}
 
 export function createActorNode(github: FakeGitHub, account: FakeAccount | null): object | null {
   return (
@@ -17,7 +22,7 @@ export function createActorNode(github: FakeGitHub, account: FakeAccount | null)
 
 export function createCommentNode(github: FakeGitHub, comment: FakeComment): object {
   return {
-    id: `C_${comment.id}`,
+    id: getNodeId(comment),
     author: createActorNode(github, comment.author),
     body: comment.body,
     createdAt: formatTimestamp(comment.createdAt),
@@ -33,6 +38,22 @@ export function createReviewNode(github: FakeGitHub, review: FakeReview): object
     submittedAt: review.state === 'PENDING' ? null : formatTimestamp(review.createdAt),
     comments: (page: PageArguments) =>
       createConnection(review.comments, page, comment => createCommentNode(github, comment)),
+  };
+}
+
+export function createReviewThreadNode(
+  github: FakeGitHub,
+  rootComment: FakeInlineComment,
+  inlineComments: FakeInlineComment[],
+): object {
+  const replies = inlineComments.filter(comment => comment.inReplyToId === rootComment.id);
+  return {
+    isResolved: rootComment.isResolved ?? false,
+    isOutdated: rootComment.isOutdated ?? false,
+    comments: (page: PageArguments) =>
+      createConnection([rootComment, ...replies], page, comment =>
+        createCommentNode(github, comment),
+      ),
   };
 }
 

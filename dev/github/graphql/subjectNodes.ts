@@ -8,6 +8,7 @@ import {
   createEventNode,
   createReviewerNode,
   createReviewNode,
+  createReviewThreadNode,
 } from './postNodes';
 
 /** An Issue or a Discussion, and the fields that a PullRequest shares with them. */
@@ -41,6 +42,7 @@ export function createPullRequestNode(github: FakeGitHub, thread: FakeThread): o
     isDraft: subject.state === 'draft',
     headRefName: subject.headBranch,
     statusCheckRollup: subject.checks && { state: subject.checks },
+    reviewDecision: getReviewDecision(thread),
     viewerLatestReview: viewerReview && createReviewNode(github, viewerReview),
     reviewRequests: (page: PageArguments) =>
       createConnection(thread.requestedReviewers, page, reviewer => ({
@@ -52,7 +54,30 @@ export function createPullRequestNode(github: FakeGitHub, thread: FakeThread): o
         page,
         review => createReviewNode(github, review),
       ),
+    reviewThreads(page: PageArguments) {
+      const { inlineComments } = thread;
+      return createConnection(
+        inlineComments.filter(comment => comment.inReplyToId === undefined),
+        page,
+        rootComment => createReviewThreadNode(github, rootComment, inlineComments),
+      );
+    },
   };
+}
+
+/** Only the latest verdict of each reviewer counts. */
+function getReviewDecision({ reviews, requestedReviewers }: FakeThread): string | null {
+  const verdictByReviewer = new Map(
+    reviews
+      .filter(({ state }) => state === 'APPROVED' || state === 'CHANGES_REQUESTED')
+      .map(({ author, state }) => [author, state]),
+  );
+  if (verdictByReviewer.size === 0) {
+    return requestedReviewers.length > 0 ? 'REVIEW_REQUIRED' : null;
+  }
+  return [...verdictByReviewer.values()].includes('CHANGES_REQUESTED')
+    ? 'CHANGES_REQUESTED'
+    : 'APPROVED';
 }
 
 export function createReleaseNode(github: FakeGitHub, { subject, createdAt }: FakeThread): object {

@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import type { FakeGitHub } from '../FakeGitHub';
 import { executeQuery } from '../graphql/executeQuery';
+import { createConversationRoutes } from './createConversationRoutes';
 import { createNotificationRoutes } from './createNotificationRoutes';
 import { createSubjectRoutes } from './createSubjectRoutes';
 import { createUserPayload } from './restPayloads';
@@ -36,7 +37,7 @@ export function createApiRoutes(github: FakeGitHub): Router {
   );
   router.post('/graphql', (request, response) => response.json(executeQuery(github, request.body)));
   router.use('/notifications', createNotificationRoutes(github));
-  router.use('/repos/:owner/:name', createSubjectRoutes(github));
+  router.use('/repos/:owner/:name', createSubjectRoutes(github), createConversationRoutes(github));
   router.use((_request, response) => response.status(404).json({ message: 'Not Found' }));
 
   return router;
