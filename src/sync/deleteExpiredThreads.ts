@@ -1,4 +1,5 @@
 import { subMonths } from 'date-fns/subMonths';
+import { deleteConversations } from '../services/database/conversationRepository';
 import { deleteThreads, readThreadsUpdatedBefore } from '../services/database/threadRepository';
 import { isArchivedByUser } from '../triage/threadState';
 import type { SyncContext } from './SyncContext';
@@ -17,6 +18,7 @@ export async function deleteExpiredThreads(
     );
     const expiredIds = oldThreads.filter(isArchivedByUser).map(thread => thread.id);
     await deleteThreads(transaction, expiredIds);
+    await deleteConversations(transaction, expiredIds);
     return expiredIds;
   });
   if (deletedIds.length > 0) {

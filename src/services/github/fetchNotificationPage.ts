@@ -1,9 +1,9 @@
-import LinkHeader from 'http-link-header';
 import * as v from 'valibot';
 import { SUBJECT_TYPES } from '../../types/subject';
 import type { ListedThread } from '../../types/thread';
 import { timestampSchema } from './commonSchemas';
 import type { GitHubClient } from './createGitHubClient';
+import { getLinkedPageNumbers } from './getLinkedPageNumbers';
 import { getServerTime, parseBody, type HttpResponse } from './sendRequest';
 
 export const NOTIFICATION_PAGE_SIZE = 50;
@@ -74,12 +74,6 @@ export async function fetchNotificationPage(
     pollIntervalSec: Number(response.getHeader('x-poll-interval')) || null,
     serverTime: getServerTime(response),
   };
-}
-
-/** Only page numbers are taken from `Link`. Its URLs are never requested. */
-function getLinkedPageNumbers(response: HttpResponse): number[] {
-  const { refs } = LinkHeader.parse(response.getHeader('link') ?? '');
-  return refs.map(({ uri }) => Number(/[?&]page=(\d+)/.exec(uri)?.[1] ?? 0));
 }
 
 /** GitHub documents `YYYY-MM-DDTHH:MM:SSZ`, without milliseconds. */

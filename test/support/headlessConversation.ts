@@ -1,0 +1,15 @@
+import { requestConversation } from '../../src/store/conversation/conversationThunks';
+import { clearRequests } from './environment';
+import { getNotification, launchConnected, store } from './headlessApp';
+
+export function startConversationRequest(thread) {
+  return store.dispatch(requestConversation(getNotification(thread)));
+}
+
+/** Launches the app and fetches a conversation. Only that fetch's requests stay recorded. */
+export async function loadConversation(thread) {
+  await launchConnected();
+  clearRequests();
+  const { conversation } = await startConversationRequest(thread);
+  return conversation;
+}
