@@ -5,7 +5,7 @@ import type { Thread } from '../types/thread';
  * The time up to which the viewer has seen the posts, on GitHub or in the app; null before the
  * first visit. `lastReadAt` alone is not enough, because it changes only with the next listing.
  */
-export function getSeenUntil(thread: Thread, lastShown: Conversation | null): number | null {
+export function getSeenUntil(thread: Thread, lastShown?: Conversation | null): number | null {
   const shownPosts = lastShown
     ? [
         lastShown.description,

@@ -4,7 +4,7 @@ import type { ListedThread } from '../../types/thread';
 import { timestampSchema } from './commonSchemas';
 import type { GitHubClient } from './createGitHubClient';
 import { getLinkedPageNumbers } from './getLinkedPageNumbers';
-import { getServerTime, parseBody, type HttpResponse } from './sendRequest';
+import { getServerTime, parseBody } from './sendRequest';
 
 export const NOTIFICATION_PAGE_SIZE = 50;
 

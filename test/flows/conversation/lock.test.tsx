@@ -1,0 +1,30 @@
+import { users } from '../../../dev/github/accounts';
+import { github, MINUTE } from '../../support/environment';
+import {
+  launchAndUnlock,
+  lockAndFailPrompt,
+  retryAndPassPrompt,
+} from '../../support/privacyActions';
+import { advanceClock, openRow } from '../../support/renderedApp';
+import { getTimelineRow } from '../../support/renderedConversation';
+
+let thread;
+
+beforeEach(async () => {
+  thread = github.addThread();
+  await launchAndUnlock();
+  await openRow(thread.subject.title);
+  await lockAndFailPrompt();
+  thread.addComment(users.ines, 'Posted during the lock.');
+  await advanceClock(5 * MINUTE);
+});
+
+test('leaves new activity unread while the lock covers the conversation', () => {
+  expect(thread.unread).toBe(true);
+});
+
+test('shows the new activity after the unlock', async () => {
+  await retryAndPassPrompt();
+
+  expect(getTimelineRow('New')).toHaveTextContent(/Posted during the lock/);
+});

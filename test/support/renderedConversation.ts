@@ -1,0 +1,50 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+import { launchConnected, openRow, perform, press } from './renderedApp';
+
+export const CONVERSATION_REQUEST = /^GET \/api\/repos\/.+\/(pulls|issues)\//;
+
+/** FlashList's Jest setup gives every row this height. */
+const ROW_HEIGHT = 100;
+const SCROLL_STEP_ROW_COUNT = 100;
+
+export async function launchAndOpen(thread) {
+  await launchConnected();
+  await openRow(thread.subject.title);
+}
+
+export async function reopenConversation(thread) {
+  await press('Back');
+  await openRow(thread.subject.title);
+}
+
+/** Queries that exclude the Inbox, which stays mounted under the conversation. */
+export function getTimeline() {
+  return within(screen.getByTestId('timeline-list'));
+}
+
+export function getTimelineRows() {
+  return screen.getAllByTestId('timeline-row');
+}
+
+export function getTimelineRow(text) {
+  return getTimelineRows().find(row => within(row).queryByText(text));
+}
+
+export function refreshConversation() {
+  return perform(screen.getByTestId('timeline-list').props.refreshControl.props.onRefresh);
+}
+
+/** Scrolls in steps, because FlashList lays out only the rows near those that it has measured. */
+export async function scrollRows(startIndex, endIndex) {
+  const list = screen.getByTestId('timeline-list');
+  const stepRowCount = endIndex > startIndex ? SCROLL_STEP_ROW_COUNT : -SCROLL_STEP_ROW_COUNT;
+  for (const rowIndex of [...range(startIndex, endIndex, stepRowCount), endIndex]) {
+    const nativeEvent = { contentOffset: { x: 0, y: rowIndex * ROW_HEIGHT } };
+    await perform(() => {
+      fireEvent.scroll(list, { nativeEvent });
+      // FlashList renders ahead of the scroll velocity, which a second event sets to zero.
+      fireEvent.scroll(list, { nativeEvent });
+    });
+  }
+}
