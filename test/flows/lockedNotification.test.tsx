@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { device, github } from '../support/environment';
+import { bots } from '../../dev/github/accounts';
+import { device, github, MINUTE } from '../support/environment';
 import {
   backgroundAndReturn,
   launchAndUnlock,
   retryAndPassPrompt,
 } from '../support/privacyActions';
-import { launch, perform } from '../support/renderedApp';
+import { advanceClock, launch, perform } from '../support/renderedApp';
 
 test.each([
   ['a launch', launch],
@@ -25,3 +26,16 @@ test.each([
     expect(screen.getByRole('button', { name: 'Read conversation' })).toBeOnTheScreen();
   },
 );
+
+test('omits the title and the repository while the lock is on', async () => {
+  await launchAndUnlock();
+  await setAppStatus('background');
+  await advanceClock(20 * MINUTE);
+  github.addThread({ title: '[High] Prototype pollution', author: bots.snyk });
+
+  await perform(() => device.backgroundScheduler.runRegisteredTask());
+
+  expect(device.alertNotifier.delivered.get()).toMatchObject([
+    { title: '1 new security alert', body: 'Unlock Trilane to see the details.' },
+  ]);
+});

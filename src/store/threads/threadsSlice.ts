@@ -1,8 +1,11 @@
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit';
 import { isEqual } from 'es-toolkit';
 import type { Thread } from '../../types/thread';
 
-/** Sorted by `updatedAt`, newest first, so that no selector sorts. */
+/**
+ * Sorted by `updatedAt`, newest first, so that no selector sorts. The reducers freeze the array
+ * shallowly, because Immer would otherwise traverse every thread to freeze it deeply.
+ */
 const initialState: Thread[] = [];
 
 export const threadsSlice = createSlice({
@@ -42,11 +45,13 @@ function upsertThreads(threads: Thread[], changedThreads: Thread[]): Thread[] {
   if (hasOrderChanged || unmatchedThreads.size > 0) {
     return sortThreads([...updatedThreads, ...unmatchedThreads.values()]);
   }
-  return hasValueChanged ? updatedThreads : threads;
+  return hasValueChanged ? freeze(updatedThreads) : threads;
 }
 
 function sortThreads(threads: Thread[]): Thread[] {
-  return [...threads].sort(
-    (first, second) => second.updatedAt - first.updatedAt || (first.id < second.id ? 1 : -1),
+  return freeze(
+    [...threads].sort(
+      (first, second) => second.updatedAt - first.updatedAt || (first.id < second.id ? 1 : -1),
+    ),
   );
 }
