@@ -1,4 +1,4 @@
-import MarkdownIt, { type Token } from 'markdown-it';
+import MarkdownIt, { type StateCore, type Token } from 'markdown-it';
 import footnotePlugin from 'markdown-it-footnote';
 import {
   continuePreformattedHtml,
@@ -7,6 +7,9 @@ import {
   parseOverNestedLine,
 } from './blockRules';
 import { removeMultilineComments } from './removeMultilineComments';
+
+/** Matches every character that can start inline syntax. */
+const INLINE_SYNTAX = /[\n&*:<[\\_`~]/;
 
 const parser = new MarkdownIt({
   html: true,
@@ -21,6 +24,7 @@ const parser = new MarkdownIt({
 parser.block.ruler.before('table', 'over_nested_line', parseOverNestedLine);
 parser.block.ruler.before('table', 'preformatted_html', continuePreformattedHtml);
 parser.block.ruler.before('code', 'indented_html', parseIndentedHtml);
+parser.core.ruler.at('inline', parseInlineTokens);
 // The inline rule links URLs. This slower pass adds only email addresses, which `convertText` links.
 parser.core.ruler.disable('linkify');
 // A rejected link would show its source. The scheme is checked when a link is opened.
@@ -31,4 +35,18 @@ parser.normalizeLinkText = url => url;
 
 export function tokenizeMarkdown(source: string): Token[] {
   return parser.parse(removeMultilineComments(source.replaceAll('\r\n', '\n'), parser), {});
+}
+
+/** Skips the inline parser, whose setup is costly, for plain text such as most table cells. */
+function parseInlineTokens(state: StateCore): void {
+  for (const token of state.tokens.filter(({ type }) => type === 'inline')) {
+    token.children = [];
+    if (INLINE_SYNTAX.test(token.content)) {
+      state.md.inline.parse(token.content, state.md, state.env, token.children);
+    } else {
+      const textToken = new state.Token('text', '', 0);
+      textToken.content = token.content;
+      token.children.push(textToken);
+    }
+  }
 }
