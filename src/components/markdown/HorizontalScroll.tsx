@@ -1,15 +1,25 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  type ScrollViewProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
-interface HorizontalScrollProps {
+interface HorizontalScrollProps extends ScrollViewProps {
   contentStyle?: StyleProp<ViewStyle>;
-  children: ReactNode;
 }
 
 /** Stacks `children` at the width of the widest one, and at least at the available width. */
-export function HorizontalScroll({ contentStyle, children }: HorizontalScrollProps): ReactElement {
+export function HorizontalScroll({
+  contentStyle,
+  children,
+  ...scrollViewProps
+}: HorizontalScrollProps): ReactElement {
   return (
     <ScrollView
+      {...scrollViewProps}
       horizontal
       nestedScrollEnabled
       style={styles.viewport}

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { darkPalette, typography } from '../../../src/theme';
 import { getRenderedText, getTextBlocks, renderMarkdown } from '../../support/renderedMarkdown';
@@ -135,5 +135,17 @@ describe('tables', () => {
     renderMarkdown(source);
 
     expect(getTextBlocks()).toEqual(expected);
+  });
+
+  test.each([
+    [300, 0],
+    [500, 1],
+  ])('gives a table of %d points in 300 points of space %d scroll hints', (width, hintCount) => {
+    renderMarkdown('| Heading |\n|-|');
+
+    fireEvent(screen.getByText('Heading'), 'layout', { nativeEvent: { layout: { width: 300 } } });
+    fireEvent(screen.getByText('Heading'), 'contentSizeChange', width, 40);
+
+    expect(screen.queryAllByTestId('table-scroll-hint')).toHaveLength(hintCount);
   });
 });
