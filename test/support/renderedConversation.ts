@@ -8,6 +8,9 @@ export const CONVERSATION_REQUEST = /^GET \/api\/repos\/.+\/(pulls|issues)\//;
 const ROW_HEIGHT = 100;
 const SCROLL_STEP_ROW_COUNT = 100;
 
+/** FlashList mounts rows ahead by the median velocity, which this many equal events set to zero. */
+const VELOCITY_SAMPLE_COUNT = 5;
+
 export async function launchAndOpen(thread) {
   await launchConnected();
   await openRow(thread.subject.title);
@@ -41,10 +44,8 @@ export async function scrollRows(startIndex, endIndex) {
   const stepRowCount = endIndex > startIndex ? SCROLL_STEP_ROW_COUNT : -SCROLL_STEP_ROW_COUNT;
   for (const rowIndex of [...range(startIndex, endIndex, stepRowCount), endIndex]) {
     const nativeEvent = { contentOffset: { x: 0, y: rowIndex * ROW_HEIGHT } };
-    await perform(() => {
-      fireEvent.scroll(list, { nativeEvent });
-      // FlashList renders ahead of the scroll velocity, which a second event sets to zero.
-      fireEvent.scroll(list, { nativeEvent });
-    });
+    await perform(() =>
+      range(VELOCITY_SAMPLE_COUNT).forEach(() => fireEvent.scroll(list, { nativeEvent })),
+    );
   }
 }
