@@ -5,14 +5,15 @@ import {
   type ViewToken,
 } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
-import { space, usePalette } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { space } from '../../theme';
 import type { TimelineItem } from '../../types/timeline';
 import { JumpButton } from './JumpButton';
 import { TimelineRow } from './TimelineRow';
 
-/** A row is viewable when it is fully on the screen, or covers a quarter of the list. */
-const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 25, minimumViewTime: 0 };
+/** A row is viewable when it is fully on the screen, or covers 15% of the list. */
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 15, minimumViewTime: 0 };
 
 interface TimelineListProps {
   items: TimelineItem[];
@@ -34,7 +35,7 @@ export function TimelineList({
   onRefresh,
   onToggle,
 }: TimelineListProps): ReactElement {
-  const palette = usePalette();
+  const refreshControl = useRefreshControl(isRefreshing, onRefresh);
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
   const [lastViewableIndex, setLastViewableIndex] = useState(-1);
   const newIndexes = useMemo(
@@ -81,15 +82,7 @@ export function TimelineList({
         ListFooterComponent={footer}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={handleViewableItemsChanged}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={onRefresh}
-            tintColor={palette.labelSecondary}
-            colors={[palette.green]}
-            progressBackgroundColor={palette.raisedBackground}
-          />
-        }
+        refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       />
       {jumpIndex !== undefined && (
