@@ -7,7 +7,7 @@ const LAYERS = [
   ['store'],
   ['sync'],
   ['services', 'triage'],
-  ['rules'],
+  ['rules', 'markdown'],
   ['types'],
 ];
 

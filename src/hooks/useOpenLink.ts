@@ -4,7 +4,7 @@ import { showToast } from '../store/toast/toastThunks';
 import { useAppDispatch } from './storeHooks';
 import { useServices } from './useServices';
 
-export function isOpenableUrl(url: string): boolean {
+function isOpenableUrl(url: string): boolean {
   return /^(https?:\/\/|mailto:)/i.test(url);
 }
 

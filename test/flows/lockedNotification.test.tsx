@@ -5,6 +5,7 @@ import {
   backgroundAndReturn,
   launchAndUnlock,
   retryAndPassPrompt,
+  setAppStatus,
 } from '../support/privacyActions';
 import { advanceClock, launch, perform } from '../support/renderedApp';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-export const THREAD_KINDS = [
+const THREAD_KINDS = [
   'humanPullRequest',
   'ownPullRequest',
   'issue',

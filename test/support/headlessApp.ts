@@ -9,17 +9,15 @@ import {
   selectNotifications,
 } from '../../src/store/threads/notificationSelectors';
 import { toggleThreads } from '../../src/store/threads/toggleThreads';
-import type { Services } from '../../src/types/services';
 import { clock, SECOND, environment, findRequests, MINUTE } from './environment';
 
 // Drives the store, sync and database without React.
 
-export let services: Services;
 export let store: AppStore;
 
 /** Does what the app's entry point does before React renders. */
 export function startProcess() {
-  services = environment.startProcess();
+  const services = environment.startProcess();
   defineBackgroundSync(services);
   store = getStore(services);
 }

@@ -2,15 +2,16 @@ import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flas
 import { startOfDay } from 'date-fns/startOfDay';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useRowAnimation } from '../../hooks/useRowAnimation';
 import { formatAge, formatClockTime } from '../../i18n/formatTime';
 import { selectInboxEntries, selectIsSelecting } from '../../store/inbox/inboxSelectors';
 import { selectionToggled } from '../../store/inbox/inboxViewSlice';
 import { refreshInbox } from '../../store/sync/refreshInbox';
-import { space, usePalette } from '../../theme';
+import { space } from '../../theme';
 import type { InboxEntry } from '../../triage/groupIntoSections';
 import type { Notification } from '../../types/notification';
 import { useToggleRequests } from '../toggles/useToggleRequests';
@@ -26,7 +27,7 @@ export function NotificationList({
 }): ReactElement {
   const { t } = useTranslation('inbox');
   const dispatch = useAppDispatch();
-  const palette = usePalette();
+
   const listRef = useRef<FlashListRef<InboxEntry>>(null);
   const [swipedThreadId, setSwipedThreadId] = useState<string | null>(null);
   const { requestToggle, snoozeSheet } = useToggleRequests(useRowAnimation(listRef));
@@ -73,15 +74,7 @@ export function NotificationList({
       />
     );
 
-  const refreshControl = (
-    <RefreshControl
-      refreshing={isRefreshing}
-      onRefresh={() => dispatch(refreshInbox())}
-      tintColor={palette.labelSecondary}
-      colors={[palette.green]}
-      progressBackgroundColor={palette.raisedBackground}
-    />
-  );
+  const refreshControl = useRefreshControl(isRefreshing, () => dispatch(refreshInbox()));
 
   if (entries.length === 0) {
     return (

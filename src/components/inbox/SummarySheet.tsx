@@ -7,10 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useOpenLink } from '../../hooks/useOpenLink';
-import { useServices } from '../../hooks/useServices';
+import { useOpenInBrowser } from '../../hooks/useOpenInBrowser';
 import { formatTimeAgo } from '../../i18n/formatTime';
-import { getBrowserUrl } from '../../services/github/getBrowserUrl';
 import { markThreadOpened } from '../../store/threads/toggleThreads';
 import { space } from '../../theme';
 import type { Notification } from '../../types/notification';
@@ -38,9 +36,8 @@ export function SummarySheet({
 }: SummarySheetProps): ReactElement {
   const { t } = useTranslation(['inbox', 'common', 'explanation']);
   const dispatch = useAppDispatch();
-  const { githubConfig } = useServices();
   const navigation = useNavigation();
-  const openLink = useOpenLink();
+  const openInBrowser = useOpenInBrowser(notification);
   const now = useCurrentTime();
   const { details, enrichmentStatus } = notification;
   const appearance = getSubjectAppearance(notification, details?.state);
@@ -48,9 +45,9 @@ export function SummarySheet({
   const hasConversation =
     notification.subjectType === 'Issue' && notification.subjectNumber !== null;
 
-  function openInBrowser(): void {
+  function markReadAndOpen(): void {
     void dispatch(markThreadOpened(notification.id));
-    openLink(getBrowserUrl(notification, githubConfig.webUrl));
+    openInBrowser();
   }
 
   function openExplanation(): void {
@@ -100,7 +97,7 @@ export function SummarySheet({
             variant={hasConversation ? 'secondary' : 'primary'}
             icon={ExternalLink}
             label={t('common:openInBrowser')}
-            onPress={openInBrowser}
+            onPress={markReadAndOpen}
           />
           <PillButton variant="plain" label={t('explanation:title')} onPress={openExplanation} />
         </View>

@@ -40,7 +40,7 @@ export function PostRow({ item, repo, onToggle }: PostRowProps): ReactElement {
       </RowHeader>
       {!isCollapsed && post.body.trim() !== '' && (
         <View style={rowStyles.body}>
-          <MarkdownBody source={post.body} repo={repo} />
+          <MarkdownBody key={post.id} source={post.body} repo={repo} />
         </View>
       )}
     </>

@@ -6,7 +6,7 @@ import type { GitHubClient } from './createGitHubClient';
 import { getLinkedPageNumbers } from './getLinkedPageNumbers';
 import { getServerTime, parseBody } from './sendRequest';
 
-export const NOTIFICATION_PAGE_SIZE = 50;
+const PAGE_SIZE = 50;
 
 export interface ListingQuery {
   includesRead: boolean;
@@ -54,7 +54,7 @@ export async function fetchNotificationPage(
       all: query.includesRead,
       is_done: false,
       since: query.since === undefined ? undefined : formatTimestamp(query.since),
-      per_page: NOTIFICATION_PAGE_SIZE,
+      per_page: PAGE_SIZE,
       page: pageNumber,
     },
     // Last-Modified is per page, so a later page would respond with 304.
