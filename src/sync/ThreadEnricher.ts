@@ -9,7 +9,7 @@ import {
 import { fetchRestSubject } from '../services/github/enrichment/fetchRestSubject';
 import { fetchReviewRequestUrls } from '../services/github/enrichment/fetchReviewRequestUrls';
 import { fetchSubjects, type SubjectResult } from '../services/github/enrichment/fetchSubjects';
-import { isMissingUnreadPosts } from '../triage/summarizeSubject';
+import { isMissingNewPosts } from '../triage/summarizeSubject';
 import type { Thread } from '../types/thread';
 import { waitForAll } from './waitForAll';
 
@@ -62,7 +62,7 @@ export class ThreadEnricher {
     const unresolvedReleases: Thread[] = [];
     for (const result of await this.fetchBatch(threads, STANDARD_WINDOW)) {
       const { thread, status, snapshot } = result;
-      if (snapshot && isMissingUnreadPosts(thread, snapshot)) {
+      if (snapshot && isMissingNewPosts(thread, snapshot)) {
         this.incompleteResults.push(result);
       } else if (!snapshot && status === 'complete') {
         unresolvedReleases.push(thread);

@@ -22,17 +22,16 @@ export function summarizeSubject(
     latestPosts: uniqBy(otherPosts, post => post.author.login).map(summarizePost),
     pendingRequests: findPendingRequests(thread, snapshot, viewer),
     hasViewerParticipated: viewer.hasParticipated,
-    completeUntil: isMissingUnreadPosts(thread, snapshot) ? null : thread.updatedAt,
+    completeUntil: isMissingNewPosts(thread, snapshot) ? null : thread.updatedAt,
   };
 }
 
-/** True when `snapshot` omits posts that were neither read nor covered by an earlier enrichment. */
-export function isMissingUnreadPosts(thread: Thread, snapshot: SubjectSnapshot): boolean {
-  const knownUntil = Math.max(
-    thread.initiallyReadUntil,
-    thread.lastReadAt ?? 0,
-    thread.details?.completeUntil ?? 0,
-  );
+/** True when `snapshot` omits posts that can hold a request and that no earlier enrichment covered. */
+export function isMissingNewPosts(thread: Thread, snapshot: SubjectSnapshot): boolean {
+  // A read ends only a gap that even the larger query left. Otherwise it would change the lane.
+  const hasEarlierGap = thread.details?.completeUntil === null;
+  const coveredUntil = hasEarlierGap ? thread.lastReadAt : thread.details?.completeUntil;
+  const knownUntil = Math.max(thread.initiallyReadUntil, coveredUntil ?? 0);
   return snapshot.incompleteUntil !== null && snapshot.incompleteUntil > knownUntil;
 }
 

@@ -68,6 +68,16 @@ describe('a pending human request', () => {
     expect(getNotification(thread).lane).toBe('humans');
   });
 
+  test('is found behind many bot comments that were read on the web before the sync', async () => {
+    const thread = github.addThread();
+    await launchConnected();
+
+    addBotComments(thread.addComment(tomas, '@sam-dev ping'), 12).markRead();
+    await refresh();
+
+    expect(getNotification(thread).lane).toBe('humans');
+  });
+
   test('includes a team request that GraphQL reports as an error', async () => {
     github.options.teamReviewer = 'error';
     const thread = addBotComments(github.addThread().requestReview(tomas, 'viewerTeam'));
