@@ -6,6 +6,7 @@ export type FaultKind =
   | 'rateLimit'
   | 'secondaryRateLimit'
   | 'timeout'
+  | 'queryAborted'
   | 'connectionReset'
   | 'lostResponse'
   | 'captivePortal'

@@ -31,17 +31,20 @@ test('ends a listing whose Link header forms a cycle', async () => {
   expect(getNotifications()).toHaveLength(60);
 });
 
-test('splits a batch that GraphQL aborts with a timeout', async () => {
-  range(20).forEach(() => github.addThread());
-  github.traffic.addFault(
-    request => ENRICHMENT_REQUEST(request) && 'number5' in request.body.variables,
-    504,
-  );
+test.each([504, 'queryAborted'])(
+  'splits a batch that GraphQL aborts with the fault %s',
+  async fault => {
+    range(20).forEach(() => github.addThread());
+    github.traffic.addFault(
+      request => ENRICHMENT_REQUEST(request) && 'number5' in request.body.variables,
+      fault,
+    );
 
-  await launchConnected();
+    await launchConnected();
 
-  expect(getNotifications().filter(item => item.actorLogin === 'mara-v')).toHaveLength(20);
-});
+    expect(getNotifications().filter(item => item.actorLogin === 'mara-v')).toHaveLength(20);
+  },
+);
 
 test("does not take a captive portal's status 200 as GitHub's acceptance of a mutation", async () => {
   const thread = github.addThread();

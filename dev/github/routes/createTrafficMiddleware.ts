@@ -61,6 +61,9 @@ function sendFault(
   switch (fault) {
     case 'timeout':
       break;
+    case 'queryAborted':
+      response.json({ errors: [{ message: 'Something went wrong while executing your query.' }] });
+      break;
     case 'connectionReset':
       request.socket.destroy();
       break;

@@ -36,7 +36,11 @@ export async function sendGraphqlQuery(
   if (errors.some(({ type }) => type === 'RATE_LIMITED' || type === 'RATE_LIMIT')) {
     throw createRateLimitError(response);
   }
-  if (errors.some(({ message }) => message.includes('Resource limits'))) {
+  const hasMessage = (text: string): boolean =>
+    errors.some(({ message }) => message.includes(text));
+  // A timeout can also arrive with status 200.
+  const isTimeout = !data && hasMessage('Something went wrong while executing your query');
+  if (isTimeout || hasMessage('Resource limits')) {
     throw new QueryLimitError();
   }
   if (!data) {
