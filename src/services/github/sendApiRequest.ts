@@ -41,7 +41,7 @@ export async function sendApiRequest(
   // iOS drops Authorization when it follows the redirect of a renamed repository.
   const { finalUrl, status } = response;
   const isRedirected = finalUrl !== null && finalUrl.split('?')[0] !== url;
-  if (isRedirected && isApiUrl(finalUrl) && (status === 401 || status === 404)) {
+  if (isRedirected && isApiUrl(finalUrl) && status >= 400) {
     response = await sendRequest(
       httpClient,
       { ...config, url: finalUrl, params: undefined },
