@@ -80,6 +80,17 @@ export class FakeThread {
     return this;
   }
 
+  addDiscussionReply(commentIndex: number, author: FakeAccount, body: string): this {
+    const comment = this.comments[commentIndex];
+    if (!comment) {
+      throw new Error(`Thread id=${this.id} has no comment at commentIndex=${commentIndex}.`);
+    }
+    const createdAt = this.recordActivity(author, 'comment', this.findMentionReason(body));
+    comment.replies ??= [];
+    comment.replies.push({ id: this.environment.createId(), author, body, createdAt });
+    return this;
+  }
+
   addReview(
     author: FakeAccount | null,
     { state = 'COMMENTED', body = '', comments = [] }: ReviewInput,

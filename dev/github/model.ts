@@ -31,6 +31,8 @@ export interface FakeComment {
   body: string;
   createdAt: number;
   isMinimized?: boolean;
+  /** Only a discussion's comments have replies. */
+  replies?: FakeComment[];
 }
 
 export interface InlineCommentInput {

@@ -23,7 +23,8 @@ const EXTENDED_BATCH_SIZE = 25;
  */
 export class ThreadEnricher {
   private readonly incompleteResults: SubjectResult[] = [];
-  private reviewRequestUrls: Promise<Set<string>> | undefined;
+  /** Resolves with null when the search failed. */
+  private reviewRequestUrls: Promise<Set<string> | null> | undefined;
 
   constructor(
     private readonly client: GitHubClient,
@@ -81,11 +82,10 @@ export class ThreadEnricher {
 
   private async fetchBatch(threads: Thread[], window: PostWindow): Promise<SubjectResult[]> {
     if (threads.some(thread => thread.subjectType === 'PullRequest')) {
-      // If the search fails, `restrictToViewerTeams` decides from the thread's reason alone.
-      this.reviewRequestUrls ??= fetchReviewRequestUrls(this.client).catch(() => new Set());
+      this.reviewRequestUrls ??= fetchReviewRequestUrls(this.client).catch(() => null);
     }
     const results = await fetchSubjects(this.client, threads, window);
-    const reviewRequestUrls = (await this.reviewRequestUrls) ?? new Set();
+    const reviewRequestUrls = (await this.reviewRequestUrls) ?? null;
     return results.map(result => restrictToViewerTeams(result, reviewRequestUrls));
   }
 }
@@ -96,14 +96,22 @@ export class ThreadEnricher {
  */
 function restrictToViewerTeams(
   result: SubjectResult,
-  reviewRequestUrls: Set<string>,
+  reviewRequestUrls: Set<string> | null,
 ): SubjectResult {
   const { thread, snapshot } = result;
-  if (!snapshot?.hasTeamReviewRequest || reviewRequestUrls.has(snapshot.url)) {
+  if (!snapshot?.hasTeamReviewRequest) {
     return result;
   }
-  const hasTeamReviewRequest =
+  const isShownByReason =
     thread.reason === 'review_requested' &&
     !snapshot.requestEvents.some(event => event.kind === 'directReview');
-  return { ...result, snapshot: { ...snapshot, hasTeamReviewRequest } };
+  if (isShownByReason || reviewRequestUrls?.has(snapshot.url)) {
+    return result;
+  }
+  if (reviewRequestUrls) {
+    return { ...result, snapshot: { ...snapshot, hasTeamReviewRequest: false } };
+  }
+  // The search failed, so the stored value remains until the next sync retries the thread.
+  const hasTeamReviewRequest = thread.details?.reviewRequest === 'team';
+  return { ...result, status: 'failed', snapshot: { ...snapshot, hasTeamReviewRequest } };
 }

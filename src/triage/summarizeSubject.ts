@@ -22,6 +22,7 @@ export function summarizeSubject(
     latestPosts: uniqBy(otherPosts, post => post.author.login).map(summarizePost),
     pendingRequests: findPendingRequests(thread, snapshot, viewer),
     hasViewerParticipated: viewer.hasParticipated,
+    viewerLastPostAt: viewer.lastPostAt,
     completeUntil: isMissingNewPosts(thread, snapshot) ? null : thread.updatedAt,
   };
 }
@@ -43,7 +44,11 @@ function getViewerParticipation(
   const postTimes = snapshot.posts
     .filter(post => hasLogin(post.author, login))
     .map(post => post.createdAt);
-  const lastPostAt = Math.max(snapshot.viewerReviewedAt ?? 0, ...postTimes);
+  const lastPostAt = Math.max(
+    thread.details?.viewerLastPostAt ?? 0,
+    snapshot.viewerReviewedAt ?? 0,
+    ...postTimes,
+  );
   const hasParticipated =
     lastPostAt > 0 ||
     hasLogin(snapshot.description.author, login) ||

@@ -49,6 +49,8 @@ export interface SubjectDetails {
   /** Unanswered requests from user accounts, newest first. */
   pendingRequests: PendingRequest[];
   hasViewerParticipated: boolean;
+  /** Time of the viewer's latest comment or review; 0 when none was fetched. */
+  viewerLastPostAt: number;
   /** The thread's `updatedAt` at enrichment; null when unread posts may be missing. */
   completeUntil: number | null;
 }

@@ -24,6 +24,11 @@ test.each([
     'mara-v',
   ],
   [
+    'a repository named "comments"',
+    { type: 'Release', repo: 'acme/comments', author: bots.actions },
+    'github-actions[bot]',
+  ],
+  [
     'GraphQL and SQL syntax in its text',
     { repo: 'acme/a") { id }', title: "'); DROP TABLE notifications; --" },
     'mara-v',

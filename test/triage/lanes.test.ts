@@ -1,8 +1,10 @@
 import { agents, bots, users } from '../../dev/github/accounts';
 import { github } from '../support/environment';
-import { getNotification, launchConnected, refresh } from '../support/headlessApp';
+import { getNotification, launchConnected, refresh, waitForPoll } from '../support/headlessApp';
 
 const { viewer, mara, tomas } = users;
+
+const SEARCH_REQUEST = request => request.body?.query?.includes('ListReviewRequests') ?? false;
 
 function addBotComments(thread, commentCount = 3) {
   const commenters = [bots.codecov, bots.vercel, bots.coderabbit];
@@ -21,6 +23,18 @@ describe('a pending human request', () => {
     [
       'mention in an inline comment',
       () => github.addThread().addReview(tomas, { comments: [{ body: '@sam-dev why?' }] }),
+    ],
+    [
+      'mention in a commit comment',
+      () => github.addThread({ type: 'Commit' }).addComment(tomas, '@sam-dev why?'),
+    ],
+    [
+      "comment on the viewer's commit",
+      () => github.addThread({ type: 'Commit', author: viewer }).addComment(tomas),
+    ],
+    [
+      'mention on a commit whose author has no account',
+      () => github.addThread({ type: 'Commit', author: null }).addComment(tomas, '@sam-dev why?'),
     ],
     ['team mention', () => github.addThread().addComment(tomas, '@acme/platform ping')],
     ['assignment', () => github.addThread({ type: 'Issue' }).assignViewer(tomas)],
@@ -76,6 +90,56 @@ describe('a pending human request', () => {
     await refresh();
 
     expect(getNotification(thread).lane).toBe('humans');
+  });
+
+  test("is found in a reply to a discussion's old comment", async () => {
+    const thread = addBotComments(github.addThread({ type: 'Discussion' }), 8);
+    await launchConnected();
+
+    thread.addDiscussionReply(0, tomas, '@sam-dev ping');
+    await refresh();
+
+    expect(getNotification(thread).lane).toBe('humans');
+  });
+
+  test("does not return when the viewer's answer leaves the fetched window", async () => {
+    const thread = github.addThread({ body: 'cc @sam-dev' });
+    await launchConnected();
+    addBotComments(thread.addComment(viewer), 6);
+    await refresh();
+
+    addBotComments(thread, 6);
+    await refresh();
+
+    expect(getNotification(thread).pendingHumanRequests).toEqual([]);
+  });
+
+  describe('for a team, when only the search can confirm it,', () => {
+    let thread;
+
+    beforeEach(() => {
+      thread = addBotComments(github.addThread().requestReview(tomas, 'viewerTeam'));
+      thread.reason = 'mention';
+    });
+
+    test('is kept when the search fails', async () => {
+      await launchConnected();
+      github.traffic.addFault(SEARCH_REQUEST, 500);
+
+      addBotComments(thread);
+      await refresh();
+
+      expect(getNotification(thread).lane).toBe('humans');
+    });
+
+    test('is found by the poll after a failed search', async () => {
+      github.traffic.addFault(SEARCH_REQUEST, 500, 1);
+      await launchConnected();
+
+      await waitForPoll();
+
+      expect(getNotification(thread).lane).toBe('humans');
+    });
   });
 
   test('includes a team request that GraphQL reports as an error', async () => {

@@ -27,7 +27,8 @@ export function createCommentNode(github: FakeGitHub, comment: FakeComment): obj
     body: comment.body,
     createdAt: formatTimestamp(comment.createdAt),
     isMinimized: comment.isMinimized ?? false,
-    replies: (page: PageArguments) => createConnection([], page, reply => reply),
+    replies: (page: PageArguments) =>
+      createConnection(comment.replies ?? [], page, reply => createCommentNode(github, reply)),
   };
 }
 

@@ -1,14 +1,12 @@
-import { Router } from 'express';
+import { Router, type Request } from 'express';
 import type { FakeGitHub } from '../FakeGitHub';
 import type { FakeThread } from '../FakeThread';
 import { formatTimestamp, getCommitSha, getSubjectWebUrl } from '../urls';
 import { handleSubject } from './handleSubject';
 import { createUserPayload, type Schemas } from './restPayloads';
+import { selectPage } from './selectPage';
 
-type CommitCommentPayload = Pick<
-  Schemas['commit-comment'],
-  'id' | 'html_url' | 'user' | 'body' | 'created_at'
->;
+type CommitCommentPayload = Pick<Schemas['commit-comment'], 'id' | 'user' | 'body' | 'created_at'>;
 
 /** Releases, commits and commit comments. */
 export function createSubjectRoutes(github: FakeGitHub): Router {
@@ -31,34 +29,25 @@ export function createSubjectRoutes(github: FakeGitHub): Router {
     ),
   );
 
-  router.get(
-    '/commits/:sha',
-    handleSubject(
-      github,
-      ({ subject }, { params }) => getCommitSha(subject) === params.sha,
-      createAuthoredPayload,
-    ),
-  );
+  router.get('/commits/:sha', handleSubject(github, isRequestedCommit, createAuthoredPayload));
 
   router.get(
-    '/comments/:id',
-    handleSubject(
-      github,
-      ({ comments }, { params }) => comments.some(comment => String(comment.id) === params.id),
-      ({ comments, subject }, { params }): CommitCommentPayload | undefined => {
-        const comment = comments.find(({ id }) => String(id) === params.id);
-        return (
-          comment && {
-            id: comment.id,
-            html_url: `${getSubjectWebUrl(github.webUrl, subject)}#commitcomment-${comment.id}`,
-            user: comment.author && createUserPayload(github, comment.author),
-            body: comment.body,
-            created_at: formatTimestamp(comment.createdAt),
-          }
-        );
-      },
+    '/commits/:sha/comments',
+    handleSubject(github, isRequestedCommit, ({ comments }, request, response) =>
+      selectPage(github, request, response, comments, { default: 30, max: 100 }).map(
+        (comment): CommitCommentPayload => ({
+          id: comment.id,
+          user: comment.author && createUserPayload(github, comment.author),
+          body: comment.body,
+          created_at: formatTimestamp(comment.createdAt),
+        }),
+      ),
     ),
   );
 
   return router;
+}
+
+function isRequestedCommit({ subject }: FakeThread, { params }: Request): boolean {
+  return getCommitSha(subject) === params.sha;
 }

@@ -2,6 +2,7 @@ import type { Conversation, PullRequestChanges } from '../../../types/conversati
 import type { SubjectState } from '../../../types/subject';
 import type { ListedThread } from '../../../types/thread';
 import type { GitHubClient } from '../createGitHubClient';
+import { fetchAllPages } from '../fetchAllPages';
 import { GitHubError } from '../GitHubError';
 import { parseBody } from '../sendRequest';
 import {
@@ -19,7 +20,6 @@ import {
   createReviewPosts,
   createReviewThreads,
 } from './createPosts';
-import { fetchAllPages } from './fetchAllPages';
 import { fetchPullRequestStatus } from './fetchPullRequestStatus';
 
 type ConversationContent = Omit<Conversation, 'fetchedAt'>;

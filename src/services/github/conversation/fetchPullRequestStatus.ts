@@ -5,9 +5,9 @@ import type { ListedThread } from '../../../types/thread';
 import { createNodesSchema } from '../commonSchemas';
 import type { GitHubClient } from '../createGitHubClient';
 import { getCheckState, getReviewVerdict } from '../enumMappings';
+import { MAX_PAGE_COUNT, PAGE_SIZE } from '../fetchAllPages';
 import { sendGraphqlQuery } from '../sendGraphqlQuery';
 import { parseBody } from '../sendRequest';
-import { MAX_PAGE_COUNT, PAGE_SIZE } from './fetchAllPages';
 
 const STATUS_QUERY = `
 query GetPullRequestStatus($owner: String!, $name: String!, $number: Int!, $cursor: String) {

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
-import type { SubjectSnapshot } from '../../../types/subject';
+import type { Post, SubjectSnapshot } from '../../../types/subject';
 import type { Thread } from '../../../types/thread';
 import { restActorSchema, timestampSchema } from '../commonSchemas';
 import type { GitHubClient } from '../createGitHubClient';
+import { fetchAllPages } from '../fetchAllPages';
 import { parseBody } from '../sendRequest';
 import { createComment, createSnapshot } from './createSnapshot';
 import { createErrorResult, type SubjectResult } from './fetchSubjects';
@@ -14,7 +15,7 @@ const authoredSubjectSchema = v.object({
 });
 
 const commitCommentSchema = v.object({
-  html_url: v.string(),
+  id: v.number(),
   user: restActorSchema,
   body: v.string(),
   created_at: timestampSchema,
@@ -34,19 +35,24 @@ export async function fetchRestSubject(
 
 async function fetchSnapshot(
   client: GitHubClient,
-  thread: Thread,
+  { remoteSubjectType, subjectUrl, updatedAt }: Thread,
 ): Promise<SubjectSnapshot | null> {
-  const { remoteSubjectType, subjectUrl, latestCommentUrl } = thread;
   if (subjectUrl === null || (remoteSubjectType !== 'Release' && remoteSubjectType !== 'Commit')) {
     return null;
   }
-  if (latestCommentUrl?.includes('/comments/')) {
-    const response = await client.sendRequest({ url: latestCommentUrl });
-    const comment = parseBody(commitCommentSchema, response.data);
-    const post = { author: comment.user, body: comment.body, createdAt: comment.created_at };
-    return createSnapshot({ ...post, url: comment.html_url }, { posts: [createComment(post)] });
-  }
   const response = await client.sendRequest({ url: subjectUrl });
-  const { author, html_url: url } = parseBody(authoredSubjectSchema, response.data);
-  return author && createSnapshot({ url, author, body: '', createdAt: thread.updatedAt });
+  const subject = parseBody(authoredSubjectSchema, response.data);
+  const posts = remoteSubjectType === 'Commit' ? await fetchCommitComments(client, subjectUrl) : [];
+  // The first commenter counts as the author of a commit that has none.
+  const author = subject.author ?? posts[0]?.author;
+  return author
+    ? createSnapshot({ url: subject.html_url, author, body: '', createdAt: updatedAt }, { posts })
+    : null;
+}
+
+async function fetchCommitComments(client: GitHubClient, commitUrl: string): Promise<Post[]> {
+  const { entries } = await fetchAllPages(client, `${commitUrl}/comments`, commitCommentSchema);
+  return entries.map(comment =>
+    createComment({ author: comment.user, body: comment.body, createdAt: comment.created_at }),
+  );
 }

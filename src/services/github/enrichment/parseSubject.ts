@@ -24,7 +24,7 @@ export function parseSubject(thread: ListedThread, subject: unknown): SubjectSna
     case 'Issue':
       return parseIssue(subject);
     case 'Discussion':
-      return parseDiscussion(subject);
+      return parseDiscussion(subject, thread.updatedAt);
     default:
       return parseRelease(subject, thread.subjectUrl);
   }
@@ -68,7 +68,7 @@ function parseIssue(subject: unknown): SubjectSnapshot {
   });
 }
 
-function parseDiscussion(subject: unknown): SubjectSnapshot {
+function parseDiscussion(subject: unknown, updatedAt: number): SubjectSnapshot {
   const discussion = v.parse(discussionSchema, subject);
   const connections = [
     discussion.comments,
@@ -77,7 +77,10 @@ function parseDiscussion(subject: unknown): SubjectSnapshot {
   return createSnapshot(discussion, {
     state: discussion.closed ? 'closed' : 'open',
     posts: connections.flatMap(connection => connection.nodes.map(createComment)),
-    incompleteUntil: getLatestTime(connections.map(getWindowStart)),
+    // A comment outside the window can have a reply of any age.
+    incompleteUntil: isPartial(discussion.comments)
+      ? updatedAt
+      : getLatestTime(connections.map(getWindowStart)),
   });
 }
 

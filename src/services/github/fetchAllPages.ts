@@ -1,12 +1,12 @@
 import { range, uniqBy } from 'es-toolkit';
 import * as v from 'valibot';
-import type { GitHubClient } from '../createGitHubClient';
-import { getLinkedPageNumbers } from '../getLinkedPageNumbers';
-import { parseBody } from '../sendRequest';
+import type { GitHubClient } from './createGitHubClient';
+import { getLinkedPageNumbers } from './getLinkedPageNumbers';
+import { parseBody } from './sendRequest';
 
 export const PAGE_SIZE = 100;
 
-/** Bounds each list of a conversation to 3,000 entries. */
+/** Bounds each list to 3,000 entries. */
 export const MAX_PAGE_COUNT = 30;
 
 interface PagedList<Entry> {
