@@ -7,10 +7,10 @@ const WORD_PATTERN = /(?:[\p{L}\p{N}_/@-]|\b\.\b)+/gu;
 const NAME_PHRASE_PATTERN = /\bthe \S+ (?:group|dependency)\b|\badvisory on \S+/g;
 
 const DEPENDENCY_TYPE =
-  '(?:(?:\\S+ )?(?:dependency|module|package|image|plugin|gem|crate|chart|release|hook)|requirements for)';
+  '(?:(?:\\S+ )?(?:dependency|module|package|image|plugin|gem|crate|chart|release|hook|action)|requirements for|terraform)';
 const NAME_LIST = '[^ ,]+(?:, [^ ,]+)*(?:,? and [^ ,]+)?';
 const NAME_TERMINATOR =
-  '$| (?:from|to|in|across|requirement|dependency set|monorepo|action|docker|digest)\\b| v?\\d| [-([]';
+  '$| (?:from|to|in|across|requirement|dependency set|monorepo|action|orb|docker|digest)\\b| v?\\d| [-([]';
 /** The dependencies at the start of an update's description. */
 const DEPENDENCY_NAMES_PATTERN = new RegExp(
   `^(?:${DEPENDENCY_TYPE} )?${NAME_LIST}(?=${NAME_TERMINATOR})`,

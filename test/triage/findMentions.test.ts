@@ -11,6 +11,7 @@ test.each([
   'First line<br>@sam-dev',
   '`code`@sam-dev',
   '“@sam-dev”',
+  'Mara/@sam-dev',
 ])('finds the mention in %j', markdown => {
   expect(findMentions(markdown)).toEqual(['sam-dev']);
 });
@@ -25,6 +26,7 @@ test.each([
   '@sam-dev-ops',
   '@sam-dev/core',
   'https://social.example/@sam-dev',
+  'www.social.example/@sam-dev',
 ])('finds no mention of sam-dev in %j', markdown => {
   expect(findMentions(markdown)).not.toContain('sam-dev');
 });

@@ -18,6 +18,9 @@ test.each([
 test.each([
   'Bump ws, critical and low in /site',
   'Update Rust crate critical to v2',
+  'Update Terraform critical to v2',
+  'Update GitHub Action critical to v2',
+  'Update critical orb to v2',
   'Update critical requirement from ^1.0 to ^2.0',
   'Bump the "high" group with 2 updates',
   'Potential security vulnerability found in the critical dependency',
