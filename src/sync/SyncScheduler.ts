@@ -18,6 +18,8 @@ export type SyncTrigger = 'foreground' | 'interval' | 'manual' | 'queue';
 export class SyncScheduler {
   private readonly mutex = new Mutex();
   private readonly timer: SessionTimer;
+  /** A `foreground` sync was deferred or failed, so it replaces the next interval sync. */
+  private isForegroundSyncPending = false;
 
   constructor(
     private readonly context: SyncContext,
@@ -54,6 +56,7 @@ export class SyncScheduler {
   /** Rejects only when the database is unavailable. */
   private async syncIfPermitted(trigger: SyncTrigger): Promise<boolean> {
     const { clock, database, network } = this.context;
+    this.isForegroundSyncPending ||= trigger === 'foreground';
     const syncState = await readSyncState(database);
     const delayMs = getRequiredDelayMs(trigger, syncState, clock.getTime());
     if (delayMs > 0) {
@@ -65,6 +68,9 @@ export class SyncScheduler {
     }
 
     const isStored = await this.runSync(getSyncMode(trigger, syncState, clock.getTime()));
+    if (isStored && trigger === 'foreground') {
+      this.isForegroundSyncPending = false;
+    }
     const rateLimitDelayMs = getRateLimitDelayMs(await readSyncState(database), clock.getTime());
     if (rateLimitDelayMs > 0) {
       this.scheduleSync('foreground', rateLimitDelayMs);
@@ -93,7 +99,8 @@ export class SyncScheduler {
 
   private scheduleIntervalSync(): void {
     if (this.syncIntervalMin > 0) {
-      this.scheduleSync('interval', this.syncIntervalMin * 60_000);
+      const trigger = this.isForegroundSyncPending ? 'foreground' : 'interval';
+      this.scheduleSync(trigger, this.syncIntervalMin * 60_000);
     } else {
       this.timer.cancel();
     }

@@ -75,6 +75,7 @@ export function createSyncSession(
         context,
         changes.map(change => ({
           threadId: change.threadId,
+          isUserAction: true,
           applyTo: thread => applyManualChange(thread, change),
         })),
       );

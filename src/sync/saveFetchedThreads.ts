@@ -1,7 +1,7 @@
 import { readActorLists } from '../services/database/actorListRepository';
 import type { SubjectResult } from '../services/github/enrichment/fetchSubjects';
 import { applySnapshot } from '../triage/applySnapshot';
-import { findNewHumanRequest } from '../triage/findNewHumanRequest';
+import { hasNewHumanRequest } from '../triage/hasNewHumanRequest';
 import { endMuteAndSnooze } from '../triage/manualChanges';
 import { mergeListedThread } from '../triage/mergeListedThread';
 import type { ListedThread, Thread } from '../types/thread';
@@ -33,9 +33,7 @@ export async function saveFetchedThreads(
       fetchedAt: context.clock.getTime(),
       enrichmentStatus: enrichment.status,
     };
-    return findNewHumanRequest(stored, enriched, actorLists)
-      ? endMuteAndSnooze(enriched)
-      : enriched;
+    return hasNewHumanRequest(stored, enriched, actorLists) ? endMuteAndSnooze(enriched) : enriched;
   }
 
   await updateThreads(

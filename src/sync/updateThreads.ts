@@ -16,6 +16,8 @@ export interface ThreadUpdate {
   threadId: string;
   /** Stands in for a missing row. Without it, the update of a missing row is skipped. */
   initialThread?: Thread;
+  /** Only a user's action is reverted when GitHub refuses its mutation. */
+  isUserAction?: boolean;
   /** Receives the row as it is inside the transaction, so that no concurrent change is lost. */
   applyTo(stored: Thread): Thread;
 }
@@ -37,7 +39,7 @@ export async function updateThreads(context: SyncContext, updates: ThreadUpdate[
     const addedMutations: NewMutation[] = [];
     const canceledMutations: Mutation[] = [];
 
-    for (const { threadId, initialThread, applyTo } of updates) {
+    for (const { threadId, initialThread, isUserAction, applyTo } of updates) {
       const stored = storedThreads.get(threadId);
       const previous = stored ?? initialThread;
       if (!previous) {
@@ -48,12 +50,13 @@ export async function updateThreads(context: SyncContext, updates: ThreadUpdate[
         changedThreads.push(plan.thread);
       }
       canceledMutations.push(...plan.canceledMutations);
+      const revertedThread = isUserAction ? previous : plan.thread;
       for (const kind of plan.addedKinds) {
         addedMutations.push({
           threadId,
           kind,
           queuedAt,
-          previousValue: previous[MANUAL_FIELD_BY_KIND[kind]],
+          previousValue: revertedThread[MANUAL_FIELD_BY_KIND[kind]],
           isAttempted: false,
         });
       }

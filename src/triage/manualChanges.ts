@@ -1,3 +1,4 @@
+import type { Notification } from '../types/notification';
 import type { ManualState, Thread } from '../types/thread';
 import type { ManualChange, Toggle } from '../types/toggle';
 import { hasNewActivity, isArchivedByUser } from './threadState';
@@ -11,25 +12,32 @@ const MANUAL_FIELDS: (keyof ManualState)[] = [
   'ignoresRemoteDone',
 ];
 
-/** The change that `toggle` makes to `thread`, and the change that undoes it. */
+/** The change that `toggle` makes to `notification`, and the change that undoes it. */
 export function createManualChanges(
-  thread: Thread,
+  notification: Notification,
   toggle: Toggle,
 ): { change: ManualChange; undoChange: ManualChange } {
-  const state = getToggledState(thread, toggle);
+  const state = getToggledState(notification, toggle);
   const previousState = Object.fromEntries(
-    MANUAL_FIELDS.filter(field => field in state).map(field => [field, thread[field]]),
+    MANUAL_FIELDS.filter(field => field in state).map(field => [field, notification[field]]),
   );
-  const target = { threadId: thread.id, seenUpdatedAt: thread.updatedAt };
+  const target = {
+    threadId: notification.id,
+    seenUpdatedAt: notification.updatedAt,
+    isAlertSeen: notification.alert,
+  };
   return { change: { ...target, state }, undoChange: { ...target, state: previousState } };
 }
 
 /** A read or an archive is ignored when it would dismiss activity that the user has not seen. */
-export function applyManualChange(thread: Thread, { seenUpdatedAt, state }: ManualChange): Thread {
+export function applyManualChange(
+  thread: Thread,
+  { seenUpdatedAt, isAlertSeen, state }: ManualChange,
+): Thread {
   const isDismissal = state.manualRead === true || state.manualArchived === true;
   return isDismissal && hasNewActivity({ updatedAt: seenUpdatedAt }, thread)
     ? thread
-    : { ...thread, ...state };
+    : { ...thread, ...state, isAlertRaised: thread.isAlertRaised || isAlertSeen };
 }
 
 function getToggledState(thread: Thread, toggle: Toggle): Partial<ManualState> {

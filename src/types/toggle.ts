@@ -8,6 +8,8 @@ export interface ManualChange {
   threadId: string;
   /** The thread's `updatedAt` on the screen when the user acted. */
   seenUpdatedAt: number;
+  /** The thread was an alert on the screen, so no later sync may treat that alert as new. */
+  isAlertSeen: boolean;
   state: Partial<ManualState>;
 }
 

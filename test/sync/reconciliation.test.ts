@@ -7,6 +7,7 @@ import {
   HOUR,
   LIST_REQUEST,
   MINUTE,
+  MUTATION_REQUEST,
 } from '../support/environment';
 import {
   advanceClock,
@@ -16,10 +17,12 @@ import {
   refresh,
   relaunch,
   startToggle,
+  store,
   toggle,
   waitForPoll,
   waitForResponses,
 } from '../support/headlessApp';
+import { addRule, getLocation } from '../support/headlessRules';
 
 let thread;
 
@@ -112,6 +115,26 @@ describe('a muted thread', () => {
 
     expect(getNotification(thread)).toMatchObject({ muted: false, read: false });
   });
+
+  test('returns on a mention although GitHub refuses the unmute', async () => {
+    github.traffic.addFault(MUTATION_REQUEST, 500);
+    thread.addComment(users.tomas, '@sam-dev we need you');
+
+    await waitForPoll();
+    await advanceSeconds(5);
+
+    expect(getNotification(thread).muted).toBe(false);
+    expect(store.getState().toast.current.kind).not.toBe('error');
+  });
+
+  test('returns on a mention in a subject that the token cannot read', async () => {
+    thread.subject.access = 'forbidden';
+    thread.addComment(users.tomas, '@sam-dev we need you');
+
+    await waitForPoll();
+
+    expect(getNotification(thread).muted).toBe(false);
+  });
 });
 
 describe('a snoozed thread', () => {
@@ -159,4 +182,28 @@ describe('a snoozed thread', () => {
       expect(getNotification(thread)).toMatchObject({ snoozedUntil: null, read: false });
     },
   );
+});
+
+test.each([
+  ['muted', () => toggle(thread, 'mute')],
+  ['snoozed', snoozeForOneHour],
+])('an alert that is %s before a sync announces it stays so', async (filter, hideThread) => {
+  await addRule('type == PullRequest', 'alert');
+  await hideThread();
+
+  await waitForPoll();
+
+  expect(getLocation(thread)).toBe(`humans/${filter}`);
+});
+
+test('the next poll adopts a read on the web when the listing at launch failed', async () => {
+  environment.terminateProcess();
+  await advanceClock(HOUR);
+  thread.markRead();
+  github.traffic.addFault(LIST_REQUEST, 500, 1);
+  await relaunch();
+
+  await waitForPoll();
+
+  expect(getNotification(thread).read).toBe(true);
 });

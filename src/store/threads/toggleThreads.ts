@@ -2,19 +2,19 @@ import { i18n } from '../../i18n';
 import { formatClockTime } from '../../i18n/formatTime';
 import { readThreadsById } from '../../services/database/threadRepository';
 import { applyManualChange, createManualChanges } from '../../triage/manualChanges';
-import { isRead } from '../../triage/threadState';
 import type { ManualChange, Toggle } from '../../types/toggle';
 import { showSaveFailure, showToast } from '../toast/toastThunks';
 import type { AppThunk } from '../types';
+import { selectNotification, selectNotifications } from './notificationSelectors';
 import { threadsChanged } from './threadsSlice';
 
 /** Applies `toggle` to the threads at once, then stores it in one transaction with one Undo. */
 export function toggleThreads(threadIds: string[], toggle: Toggle): AppThunk {
   return (dispatch, getState, { services }) => {
     const targetIds = new Set(threadIds);
-    const changePairs = getState()
-      .threads.filter(thread => targetIds.has(thread.id))
-      .map(thread => createManualChanges(thread, toggle));
+    const changePairs = selectNotifications(getState())
+      .filter(({ id }) => targetIds.has(id))
+      .map(notification => createManualChanges(notification, toggle));
     const { name } = toggle;
     const count = changePairs.length;
 
@@ -33,9 +33,10 @@ export function toggleThreads(threadIds: string[], toggle: Toggle): AppThunk {
 /** Marks a thread read because the user opened it, so without haptics or a toast. */
 export function markThreadOpened(threadId: string): AppThunk {
   return async (dispatch, getState) => {
-    const thread = getState().threads.find(({ id }) => id === threadId);
-    if (thread && !isRead(thread)) {
-      await dispatch(saveManualChanges([createManualChanges(thread, { name: 'read' }).change]));
+    const notification = selectNotification(getState(), threadId);
+    if (notification && !notification.read) {
+      const { change } = createManualChanges(notification, { name: 'read' });
+      await dispatch(saveManualChanges([change]));
     }
   };
 }

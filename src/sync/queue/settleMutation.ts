@@ -43,7 +43,7 @@ export async function settleMutation(
     }
     const thread = { ...stored, ...(outcome === 'accepted' && REMOTE_STATE_BY_KIND[kind]) };
     const isToggleCurrent = Boolean(stored[field]) === (kind !== 'unmute');
-    if (outcome === 'refused' && isToggleCurrent) {
+    if (outcome === 'refused' && isToggleCurrent && stored[field] !== mutation.previousValue) {
       thread[field] = mutation.previousValue;
       const syncState = await readSyncState(transaction);
       const unreportedReverts = [...syncState.unreportedReverts, { kind, title: thread.title }];
