@@ -67,7 +67,11 @@ describe('a pointer drag', () => {
     return server.previewGitHub.github.threads.find(thread => thread.subject.title === TITLE);
   }
 
-  beforeEach(() => connectAccount(page));
+  beforeEach(async () => {
+    await connectAccount(page);
+    // The alert banner moves the rows when the sync ends.
+    await waitForFirstSync(page);
+  });
 
   test('to the right marks the thread read on GitHub', async () => {
     await Promise.all([waitForMutation('PATCH'), swipeRow(page, TITLE, 140)]);
