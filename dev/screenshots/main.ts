@@ -1,6 +1,10 @@
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
+import pLimit from 'p-limit';
+import type { Browser } from 'playwright-core';
 import { launchChromium } from '../browser/launchChromium';
+import { startBundler } from '../server/startBundler';
 import { startPreviewServer } from '../server/startPreviewServer';
 import {
   createScreenshotSession,
@@ -25,32 +29,45 @@ function findScenarios(namePattern: RegExp): [string, Scenario][] {
     .filter(([name]) => namePattern.test(name));
 }
 
+/** Each scenario has its own server and page, so that several can run at once. */
+async function captureScenario(
+  browser: Browser,
+  bundlerUrl: string,
+  [name, runScenario]: [string, Scenario],
+): Promise<void> {
+  const reportFailure = (cause: unknown): void => {
+    console.error(`${name}:`, cause);
+    process.exitCode = 1;
+  };
+  const server = await startPreviewServer(bundlerUrl);
+  const page = await browser.newPage({
+    viewport: DEFAULT_VIEWPORT,
+    deviceScaleFactor: 2,
+    locale: 'en-GB',
+  });
+  page.on('pageerror', reportFailure);
+  try {
+    await page.goto(server.url);
+    await runScenario(createScreenshotSession(page, server.previewGitHub.github));
+  } catch (error) {
+    reportFailure(error);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, 'failures', `${name}.png`) });
+  }
+  await page.close();
+  server.stop();
+}
+
 async function captureScreenshots(namePattern: RegExp): Promise<void> {
   const browser = await launchChromium();
-  const server = await startPreviewServer();
-  for (const [name, runScenario] of findScenarios(namePattern)) {
-    const reportFailure = (cause: unknown): void => {
-      console.error(`${name}:`, cause);
-      process.exitCode = 1;
-    };
-    server.previewGitHub.reset();
-    const page = await browser.newPage({
-      viewport: DEFAULT_VIEWPORT,
-      deviceScaleFactor: 2,
-      locale: 'en-GB',
-    });
-    page.on('pageerror', reportFailure);
-    await page.goto(server.url);
-    await runScenario(createScreenshotSession(page, server.previewGitHub.github)).catch(
-      async (error: unknown) => {
-        reportFailure(error);
-        await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, 'failures', `${name}.png`) });
-      },
-    );
-    await page.close();
-  }
+  const bundler = await startBundler({ watchesFiles: false });
+  const limitConcurrency = pLimit(Math.max(availableParallelism() - 1, 1));
+  await Promise.all(
+    findScenarios(namePattern).map(scenario =>
+      limitConcurrency(() => captureScenario(browser, bundler.url, scenario)),
+    ),
+  );
   await browser.close();
-  server.stop();
+  bundler.stop();
   console.log(`Screenshots are in ${OUTPUT_DIRECTORY}.`);
 }
 

@@ -19,7 +19,7 @@ export class PreviewGitHub {
     this.reset();
   }
 
-  reset(): void {
+  private reset(): void {
     const { github } = this;
     this.serverId = randomUUID();
     this.activityCount = 0;

@@ -1,3 +1,4 @@
+import { startBundler } from './startBundler';
 import { startPreviewServer } from './startPreviewServer';
 
 const DEFAULT_PORT = 8080;
@@ -7,11 +8,14 @@ for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
   process.once(signal, () => process.exit());
 }
 
-console.log('Building the preview. The first build takes about a minute.');
-startPreviewServer({ port: Number(process.env.PORT ?? DEFAULT_PORT), watchesFiles: true }).then(
-  ({ url }) => console.log(`Trilane is running at ${url}`),
-  (error: unknown) => {
-    console.error(error);
-    process.exit(1);
-  },
-);
+async function startPreview(): Promise<void> {
+  console.log('Building the preview. The first build takes about a minute.');
+  const bundler = await startBundler({ watchesFiles: true });
+  const server = await startPreviewServer(bundler.url, Number(process.env.PORT ?? DEFAULT_PORT));
+  console.log(`Trilane is running at ${server.url}`);
+}
+
+startPreview().catch((error: unknown) => {
+  console.error(error);
+  process.exit(1);
+});

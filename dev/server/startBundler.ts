@@ -14,7 +14,7 @@ export interface Bundler {
 }
 
 /** Starts Metro on a free port, and resolves once it has built the preview's bundle. */
-export async function startBundler(watchesFiles: boolean): Promise<Bundler> {
+export async function startBundler({ watchesFiles }: { watchesFiles: boolean }): Promise<Bundler> {
   const port = await findFreePort();
   const url = `http://localhost:${port}`;
   const bundlerProcess = spawn(

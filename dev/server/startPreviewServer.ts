@@ -7,7 +7,6 @@ import { getListeningPort } from '../getListeningPort';
 import { createFakeGitHubApplication } from '../github/createFakeGitHubServer';
 import { requireWithNode } from '../requireWithNode';
 import { PreviewGitHub } from './PreviewGitHub';
-import { startBundler } from './startBundler';
 
 export interface PreviewServer {
   url: string;
@@ -15,19 +14,12 @@ export interface PreviewServer {
   stop(): void;
 }
 
-interface PreviewOptions {
-  /** 0 selects a free port. */
-  port?: number;
-  watchesFiles?: boolean;
-}
-
-/** Serves the page, the bundle and the fake GitHub from one loopback origin. */
-export async function startPreviewServer({
-  port = 0,
-  watchesFiles = false,
-}: PreviewOptions = {}): Promise<PreviewServer> {
+/** Serves the page, the bundle and a fake GitHub from one loopback origin. Port 0 selects a free port. */
+export async function startPreviewServer(
+  bundlerUrl: string,
+  port: number = 0,
+): Promise<PreviewServer> {
   const previewGitHub = new PreviewGitHub();
-  const bundler = await startBundler(watchesFiles);
   const application = express()
     .use('/github', createFakeGitHubApplication(previewGitHub.github))
     .use('/control', previewGitHub.createControlRoutes())
@@ -39,7 +31,7 @@ export async function startPreviewServer({
       express.static(path.join(__dirname, '../preview/public')),
       express.static(path.join(__dirname, '../../assets')),
     )
-    .use(createProxyMiddleware({ target: bundler.url, ws: true }));
+    .use(createProxyMiddleware({ target: bundlerUrl, ws: true }));
 
   const server = createServer(application).listen(port, '127.0.0.1');
   await once(server, 'listening');
@@ -49,7 +41,6 @@ export async function startPreviewServer({
     url,
     previewGitHub,
     stop() {
-      bundler.stop();
       server.close().closeAllConnections();
     },
   };

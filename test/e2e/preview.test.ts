@@ -10,10 +10,12 @@ import {
 } from '../../dev/browser/previewActions';
 import { agents } from '../../dev/github/accounts';
 import { ThreadGenerator } from '../../dev/seed/ThreadGenerator';
+import { startBundler } from '../../dev/server/startBundler';
 import { startPreviewServer } from '../../dev/server/startPreviewServer';
 
 // The flows share one file because they share one bundler, whose start dominates their duration.
 
+let bundler;
 let server;
 let browser;
 let page;
@@ -21,16 +23,16 @@ let consoleErrors;
 
 beforeAll(async () => {
   browser = await launchChromium();
-  server = await startPreviewServer();
+  bundler = await startBundler({ watchesFiles: false });
 }, 600_000);
 
 afterAll(async () => {
   await browser?.close();
-  server?.stop();
+  bundler?.stop();
 });
 
 beforeEach(async () => {
-  server.previewGitHub.reset();
+  server = await startPreviewServer(bundler.url);
   const context = await browser.newContext({ viewport: { width: 390, height: 844 } });
   context.setDefaultTimeout(60_000);
   page = await context.newPage();
@@ -42,6 +44,7 @@ beforeEach(async () => {
 
 afterEach(async () => {
   await page.context().close();
+  server.stop();
   expect(consoleErrors).toEqual([]);
 });
 

@@ -17,9 +17,10 @@ body {
   display: none;
 }
 
-/* A phone draws no scroll bars beside the content and no focus outline around a text input. */
+/* A phone has no scroll bars beside the content, no code ligatures and no outline around an input. */
 #root * {
   scrollbar-width: none;
+  font-variant-ligatures: none;
 }
 #root input,
 #root textarea {
