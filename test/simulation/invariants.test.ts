@@ -7,7 +7,7 @@ import { scenarioArbitrary } from './scenarioArbitrary';
 import { Simulation } from './Simulation';
 
 const PARAMETERS = {
-  numRuns: globalThis.SIMULATION_SEQUENCE_COUNT ?? 60,
+  numRuns: globalThis.SIMULATION_SEQUENCE_COUNT ?? 120,
   seed: Number(process.env.SIMULATION_SEED ?? 1),
 };
 
