@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import type { NetworkMonitor } from '../../types/services/platform';
+import { appStateMonitor } from './appStateMonitor';
 
 export function createNetworkMonitor(): NetworkMonitor {
   // The default reachability probe requests a third-party URL.
@@ -11,6 +12,13 @@ export function createNetworkMonitor(): NetworkMonitor {
     if (isConnected !== null && isConnected !== isOnline) {
       isOnline = isConnected;
       listeners.forEach(listener => listener(isConnected));
+    }
+  });
+
+  // iOS sends no network events to an app in the background. A refresh notifies the listener above.
+  appStateMonitor.subscribe(status => {
+    if (status === 'active') {
+      void NetInfo.refresh();
     }
   });
 

@@ -15,13 +15,13 @@ import { PressRelay } from '../PressRelay';
 /** Must be called while the bundle loads, because notifee requires its background handler by then. */
 export function createNotifeeAlertNotifier(): AlertNotifier {
   const pressRelay = new PressRelay();
-  let lastPressedId: string | undefined;
+  const pressedIds = new Set<Notification['id']>();
 
   // Android can report one press both as an event and as the initial notification.
   function reportPress(notification: Notification | undefined): void {
     const threadIds = notification?.data?.threadIds;
-    if (typeof threadIds === 'string' && notification?.id !== lastPressedId) {
-      lastPressedId = notification?.id;
+    if (typeof threadIds === 'string' && !pressedIds.has(notification?.id)) {
+      pressedIds.add(notification?.id);
       pressRelay.reportPress(threadIds.split(','));
     }
   }
