@@ -16,6 +16,7 @@ import type { InboxEntry } from '../../triage/groupIntoSections';
 import type { Notification } from '../../types/notification';
 import { useToggleRequests } from '../toggles/useToggleRequests';
 import { SectionCaption } from '../ui/SectionCaption';
+import { AnimatedCell, IsCellAnimatedContext } from './AnimatedCell';
 import { EmptyList } from './EmptyList';
 import { ListFooter } from './ListFooter';
 import { NotificationRow } from './NotificationRow';
@@ -30,7 +31,10 @@ export function NotificationList({
 
   const listRef = useRef<FlashListRef<InboxEntry>>(null);
   const [swipedThreadId, setSwipedThreadId] = useState<string | null>(null);
-  const { requestToggle, snoozeSheet } = useToggleRequests(useRowAnimation(listRef));
+  const rowAnimation = useRowAnimation(listRef);
+  const { requestToggle, snoozeSheet } = useToggleRequests(rowAnimation.startAnimation);
+  // Reanimated registers a transition after the commit, so the cells need it before the toggle.
+  const isCellAnimated = swipedThreadId !== null || snoozeSheet !== null || rowAnimation.isRunning;
   const isRefreshing = useAppSelector(state => state.sync.isRefreshing);
   const search = useAppSelector(state => state.inboxView.search);
   const selection = useAppSelector(state =>
@@ -88,7 +92,7 @@ export function NotificationList({
     );
   }
   return (
-    <>
+    <IsCellAnimatedContext value={isCellAnimated}>
       <FlashList
         ref={listRef}
         testID="inbox-list"
@@ -98,6 +102,7 @@ export function NotificationList({
         getItemType={getEntryType}
         maintainVisibleContentPosition={{ autoscrollToTopThreshold: 0 }}
         refreshControl={refreshControl}
+        CellRendererComponent={AnimatedCell}
         ListFooterComponent={ListFooter}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
@@ -105,7 +110,7 @@ export function NotificationList({
         contentContainerStyle={styles.content}
       />
       {snoozeSheet}
-    </>
+    </IsCellAnimatedContext>
   );
 }
 

@@ -1,0 +1,41 @@
+import { screen } from '@testing-library/react-native';
+import { LinearTransition } from 'react-native-reanimated';
+import { github, SECOND } from '../support/environment';
+import { advanceClock, launchConnected, swipeAndPress, swipeLeft } from '../support/renderedApp';
+
+let thread;
+
+function hasRowTransitions() {
+  const list = screen.getByTestId('inbox-list', { includeHiddenElements: true });
+  return list.findAll(element => element.props.layout instanceof LinearTransition).length > 0;
+}
+
+beforeEach(async () => {
+  github.addThread();
+  thread = github.addThread();
+  await launchConnected();
+});
+
+test('rows have no transition at rest, so that recycling does not animate', () => {
+  expect(hasRowTransitions()).toBe(false);
+});
+
+test('rows get their transition before a toggle can be pressed', async () => {
+  await swipeLeft(thread);
+
+  expect(hasRowTransitions()).toBe(true);
+});
+
+test.each(['Archive', 'Snooze'])('rows keep their transition when %s is pressed', async name => {
+  await swipeAndPress(thread, name);
+
+  expect(hasRowTransitions()).toBe(true);
+});
+
+test('rows lose their transition after the animation', async () => {
+  await swipeAndPress(thread, 'Archive');
+
+  await advanceClock(SECOND);
+
+  expect(hasRowTransitions()).toBe(false);
+});
