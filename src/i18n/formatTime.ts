@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { memoize } from 'es-toolkit';
 import { i18n } from '.';
 
 const MINUTE_MS = 60_000;
@@ -12,6 +13,16 @@ const AGE_UNITS = [
   ['hours', 60],
   ['minutes', 1],
 ] as const;
+
+/**
+ * Hermes constructs each format through the platform's API, so rows share one. A format
+ * keeps the time zone of its construction, so `timezoneOffset` is part of the cache key.
+ */
+const getDateTimeFormat = memoize(
+  ({ options }: { options: Intl.DateTimeFormatOptions; timezoneOffset: number }) =>
+    new Intl.DateTimeFormat(undefined, options),
+  { getCacheKey: request => JSON.stringify(request) },
+);
 
 /** "12m", "3h", "2d". */
 export function formatAge(time: number, now: number): string {
@@ -32,12 +43,14 @@ export function formatTimeAgo(time: number, now: number): string {
 /** The time of day in the device's format, with the weekday or the date unless it is today. */
 export function formatClockTime(time: number, now: number): string {
   const dayCount = Math.abs(differenceInCalendarDays(time, now));
-  return new Intl.DateTimeFormat(undefined, {
+  const options: Intl.DateTimeFormatOptions = {
     ...(dayCount > 0 && { weekday: 'short' }),
     ...(dayCount >= 7 && { month: 'short', day: 'numeric' }),
     hour: 'numeric',
     minute: '2-digit',
-  }).format(time);
+  };
+  const timezoneOffset = new Date(time).getTimezoneOffset();
+  return getDateTimeFormat({ options, timezoneOffset }).format(time);
 }
 
 /** "14:32". */
