@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, useColorScheme } from 'react-native';
 import { LockGate } from '../components/lock/LockGate';
@@ -7,6 +7,7 @@ import { ToastHost } from '../components/ToastHost';
 import { ScreenLayout } from '../components/ui/ScreenLayout';
 import { SheetHost } from '../components/ui/SheetHost';
 import { useAppSelector } from '../hooks/storeHooks';
+import { useSystemUi } from '../hooks/useSystemUi';
 import { CrashScreen } from '../screens/CrashScreen';
 import { LockScreen } from '../screens/LockScreen';
 import { RecoveryScreen } from '../screens/RecoveryScreen';
@@ -18,6 +19,10 @@ export function AppRoot(): ReactElement {
   const appearance = useAppSelector(state => state.settings.appearance);
   const systemColorScheme = useColorScheme();
   const isDark = (appearance === 'system' ? systemColorScheme : appearance) === 'dark';
+  const systemUi = useSystemUi();
+
+  useEffect(() => systemUi.setAppearance(appearance), [appearance, systemUi]);
+
   return (
     <PaletteContext value={isDark ? darkPalette : lightPalette}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />

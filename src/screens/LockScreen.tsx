@@ -9,6 +9,7 @@ import { PillButton } from '../components/ui/PillButton';
 import { ScreenLayout } from '../components/ui/ScreenLayout';
 import { ScrollContent } from '../components/ui/ScrollContent';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAppStatus } from '../hooks/useAppStatus';
 import { useBackButton } from '../hooks/useBackButton';
 import { useIsBiometricsEnrolled } from '../hooks/useIsBiometricsEnrolled';
@@ -26,6 +27,7 @@ export function LockScreen(): ReactElement {
   const hasFailed = promptStatus === 'failed';
   const failureMessage = t(isEnrolled ? 'screen.failed' : 'screen.notEnrolled');
 
+  useAnnouncement(hasFailed ? failureMessage : undefined);
   useBackButton(true, BackHandler.exitApp);
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
@@ -42,7 +44,7 @@ export function LockScreen(): ReactElement {
           <Label role="heading" variant="title" isCentered style={styles.title}>
             {t('screen.title')}
           </Label>
-          <Label aria-live="polite" color="labelSecondary" isCentered>
+          <Label color="labelSecondary" isCentered>
             {hasFailed ? failureMessage : t('screen.instruction')}
           </Label>
         </View>

@@ -3,12 +3,12 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   selectSelectedNotifications,
   selectVisibleNotifications,
 } from '../../store/inbox/inboxSelectors';
 import { selectionReplaced } from '../../store/inbox/inboxViewSlice';
-import { BAR_FONT_SCALE_LIMIT } from '../../theme';
 import { IconButton } from '../ui/IconButton';
 import { Label } from '../ui/Label';
 import { TextButton } from '../ui/TextButton';
@@ -26,6 +26,8 @@ export function SelectionHeader({ onExplain, onClose }: SelectionHeaderProps): R
   const selectedNotifications = useAppSelector(selectSelectedNotifications);
   const onlyNotification =
     selectedNotifications.length === 1 ? selectedNotifications[0] : undefined;
+  const title = t('selection.count', { count: selectedNotifications.length });
+  useAnnouncement(title);
   return (
     <HeaderRow
       actions={
@@ -49,12 +51,12 @@ export function SelectionHeader({ onExplain, onClose }: SelectionHeaderProps): R
     >
       <Label
         role="heading"
-        aria-live="polite"
+
         variant="title"
         numberOfLines={1}
-        maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
+        allowFontScaling={false}
       >
-        {t('selection.count', { count: selectedNotifications.length })}
+        {title}
       </Label>
     </HeaderRow>
   );

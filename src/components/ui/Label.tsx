@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { typography, usePalette, type ForegroundColor } from '../../theme';
 
@@ -7,6 +7,7 @@ interface LabelProps extends TextProps {
   color?: ForegroundColor;
   weight?: 'regular' | 'semibold';
   isCentered?: boolean;
+  ref?: Ref<Text>;
 }
 
 /** Text in the app's typography and palette. */

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   cornerRadius,
   MIN_TOUCH_SIZE,
@@ -37,6 +38,7 @@ export function LabeledInput({
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? palette.green : palette.separator;
+  useAnnouncement(errorMessage);
   return (
     <View style={styles.field}>
       <Label variant="footnote" weight="semibold" color="labelSecondary">
@@ -46,6 +48,8 @@ export function LabeledInput({
         aria-label={label}
         keyboardAppearance={palette.isDark ? 'dark' : 'light'}
         placeholderTextColor={palette.labelSecondary}
+        // iOS does not move a multiline field above the keyboard if the field scrolls itself.
+        {...(inputProps.multiline && { scrollEnabled: false })}
         {...(isCode && CODE_INPUT_PROPS)}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
@@ -63,7 +67,7 @@ export function LabeledInput({
         ]}
       />
       {errorMessage !== undefined && (
-        <View accessible role="alert" aria-live="polite" style={styles.error}>
+        <View accessible role="alert" style={styles.error}>
           <Icon icon={CircleAlert} color="red" size={16} />
           <Label variant="footnote" color="red" style={styles.errorMessage}>
             {errorMessage}

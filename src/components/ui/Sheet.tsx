@@ -1,7 +1,7 @@
 import { Portal } from '@gorhom/portal';
-import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { useContext, useEffect, useId, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View, type Text } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   FadeIn,
@@ -15,6 +15,8 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useServices } from '../../hooks/useServices';
+import { useSystemUi } from '../../hooks/useSystemUi';
 import { cornerRadius, space, usePalette } from '../../theme';
 import { Label } from './Label';
 import { SheetRegistryContext } from './SheetHost';
@@ -31,6 +33,8 @@ interface SheetProps {
 
 /** A bottom sheet, open for as long as it is mounted. Its content scrolls when it is too tall. */
 export function Sheet(props: SheetProps): ReactElement {
+  // The portal host adds no keys, so a sheet that replaces another would inherit its scroll offset.
+  const panelKey = useId();
   const registerSheet = useContext(SheetRegistryContext);
   useEffect(() => {
     Keyboard.dismiss();
@@ -40,7 +44,7 @@ export function Sheet(props: SheetProps): ReactElement {
 
   return (
     <Portal>
-      <SheetPanel {...props} />
+      <SheetPanel key={panelKey} {...props} />
     </Portal>
   );
 }
@@ -49,6 +53,21 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const { clock } = useServices();
+  const systemUi = useSystemUi();
+
+  // The control that opened the sheet is now hidden from screen readers.
+  const titleRef = useRef<Text>(null);
+  useEffect(
+    () =>
+      clock.startTimer(() => {
+        if (titleRef.current) {
+          systemUi.moveScreenReaderFocus(titleRef.current);
+        }
+      }, ANIMATION_DURATION_MS),
+    [clock, systemUi],
+  );
+
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
 
@@ -90,7 +109,7 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactElement {
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} style={styles.header}>
               <View style={[styles.grabber, { backgroundColor: palette.labelSecondary }]} />
-              <Label role="heading" variant="headline">
+              <Label ref={titleRef} role="heading" variant="headline">
                 {title}
               </Label>
             </View>

@@ -1,0 +1,9 @@
+import type { HostInstance } from 'react-native';
+import type { Settings } from '../settings';
+
+/** The parts of the interface that the operating system owns. */
+export interface SystemUi {
+  /** Applies to scroll indicators, text selection menus and Android's navigation bar. */
+  setAppearance(appearance: Settings['appearance']): void;
+  moveScreenReaderFocus(element: HostInstance): void;
+}
