@@ -19,7 +19,7 @@ import { BottomBarRegistryContext } from '../hooks/useToastClearance';
 import { toastDismissed, type Toast } from '../store/toast/toastSlice';
 import { undoToastAction } from '../store/toast/toastThunks';
 import { UNDO_WINDOW_MS } from '../sync/queue/MutationSender';
-import { cornerRadius, FLOATING_SHADOW, space, usePalette } from '../theme';
+import { BAR_FONT_SCALE_LIMIT, cornerRadius, FLOATING_SHADOW, space, usePalette } from '../theme';
 import { Icon } from './ui/Icon';
 import { Label } from './ui/Label';
 import { TextButton } from './ui/TextButton';
@@ -91,7 +91,7 @@ function ToastView({ toast, clearance }: { toast: Toast; clearance: number }): R
       ]}
     >
       <Icon icon={TOAST_ICONS[toast.kind]} color={isError ? 'red' : 'labelPrimary'} />
-      <Label numberOfLines={4} style={styles.message}>
+      <Label numberOfLines={4} maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT} style={styles.message}>
         {toast.message}
       </Label>
       {toast.canUndo && (
@@ -114,5 +114,5 @@ const styles = StyleSheet.create({
     borderRadius: cornerRadius.card,
     boxShadow: FLOATING_SHADOW,
   },
-  message: { flex: 1, paddingVertical: 14 },
+  message: { flex: 1, marginVertical: 14 },
 });

@@ -8,6 +8,7 @@ import type { ToggleName } from '../components/toggles/availableToggles';
 import { ToggleBar } from '../components/toggles/ToggleBar';
 import { NavigationBar } from '../components/ui/NavigationBar';
 import { ScreenLayout } from '../components/ui/ScreenLayout';
+import { ScrollContent } from '../components/ui/ScrollContent';
 import { StatusPanel } from '../components/ui/StatusPanel';
 import { useAppSelector } from '../hooks/storeHooks';
 import type { RouteParams } from '../navigation/routes';
@@ -32,12 +33,14 @@ export function ConversationScreen({
     return (
       <ScreenLayout>
         <NavigationBar title={t('title')} />
-        <StatusPanel
-          icon={Inbox}
-          color="labelSecondary"
-          title={t('removed.title')}
-          message={t('removed.message')}
-        />
+        <ScrollContent>
+          <StatusPanel
+            icon={Inbox}
+            color="labelSecondary"
+            title={t('removed.title')}
+            message={t('removed.message')}
+          />
+        </ScrollContent>
       </ScreenLayout>
     );
   }

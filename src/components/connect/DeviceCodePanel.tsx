@@ -34,7 +34,7 @@ export function DeviceCodePanel({ code }: { code: DeviceCode }): ReactElement {
         <Label role="heading" variant="title" isCentered>
           {t('enterCode')}
         </Label>
-        <Label color="labelSecondary" isCentered selectable>
+        <Label color="labelSecondary" isCentered selectable style={styles.address}>
           {code.verificationUrl.replace(/^https?:\/\//, '')}
         </Label>
         <InsetCard style={styles.codeCard}>
@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     gap: space[8],
     paddingBottom: space[24],
   },
+  address: { alignSelf: 'stretch' },
   codeCard: {
     alignSelf: 'stretch',
     marginTop: space[20],

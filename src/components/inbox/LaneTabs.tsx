@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useIsFontLarge } from '../../hooks/useIsFontLarge';
 import { selectNotificationsByLane, selectUnreadCounts } from '../../store/inbox/inboxSelectors';
 import { viewChanged } from '../../store/inbox/inboxViewSlice';
 import { BAR_FONT_SCALE_LIMIT, cornerRadius, space, usePalette } from '../../theme';
@@ -28,6 +29,7 @@ export function LaneTabs(): ReactElement {
 function LaneTab({ lane }: { lane: Lane }): ReactElement {
   const { t } = useTranslation(['inbox', 'common']);
   const dispatch = useAppDispatch();
+  const isFontLarge = useIsFontLarge();
   const palette = usePalette();
   const isSelected = useAppSelector(state => state.inboxView.lane === lane);
   // Outside the plain Active list, the badge shows which lanes have the items that the user asked for.
@@ -53,7 +55,7 @@ function LaneTab({ lane }: { lane: Lane }): ReactElement {
       onPress={() => dispatch(viewChanged({ lane }))}
       style={[styles.segment, isSelected && { backgroundColor: palette.raisedBackground }]}
     >
-      <Icon icon={LANE_APPEARANCE[lane].icon} color={color} size={15} />
+      {!isFontLarge && <Icon icon={LANE_APPEARANCE[lane].icon} color={color} size={15} />}
       <Label
         variant="footnote"
         color={color}

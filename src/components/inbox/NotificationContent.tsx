@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsFontLarge } from '../../hooks/useIsFontLarge';
 import { cornerRadius, space, usePalette } from '../../theme';
 import type { Notification } from '../../types/notification';
 import { CHECK_APPEARANCE, getSubjectAppearance } from '../subjectAppearance';
@@ -28,6 +29,7 @@ export function NotificationContent({
   isSelected,
 }: NotificationContentProps): ReactElement {
   const { t } = useTranslation('inbox');
+  const isFontLarge = useIsFontLarge();
   const palette = usePalette();
   const { details, lane, read } = notification;
   const snippet = !read && lane !== 'bots' ? getSnippet(notification) : null;
@@ -56,7 +58,7 @@ export function NotificationContent({
             </Label>
             {!read && <View style={[styles.unreadDot, { backgroundColor: palette.blue }]} />}
           </View>
-          <Label weight={read ? 'regular' : 'semibold'} numberOfLines={2}>
+          <Label weight={read ? 'regular' : 'semibold'} numberOfLines={isFontLarge ? 4 : 2}>
             {getTitle(notification, t)}
           </Label>
         </View>

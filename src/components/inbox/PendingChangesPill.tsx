@@ -5,7 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { selectIsSyncHealthy } from '../../store/sync/syncSelectors';
-import { cornerRadius, FLOATING_SHADOW, space, TOAST_CLEARANCE, usePalette } from '../../theme';
+import {
+  BAR_FONT_SCALE_LIMIT,
+  cornerRadius,
+  FLOATING_SHADOW,
+  space,
+  TOAST_CLEARANCE,
+  usePalette,
+} from '../../theme';
 import { Label } from '../ui/Label';
 
 /** Counts down while several changes are sent. When sync is interrupted, the banner has the count. */
@@ -24,7 +31,9 @@ export function PendingChangesPill(): ReactElement | null {
   return (
     <View style={[styles.pill, { bottom, backgroundColor: palette.raisedBackground }]}>
       <ActivityIndicator color={palette.labelSecondary} />
-      <Label variant="footnote">{t('sendingChanges', { count: pendingCount })}</Label>
+      <Label variant="footnote" maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}>
+        {t('sendingChanges', { count: pendingCount })}
+      </Label>
     </View>
   );
 }

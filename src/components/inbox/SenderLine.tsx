@@ -13,7 +13,7 @@ export function SenderLine({ notification }: { notification: Notification }): Re
   return (
     <View style={styles.line}>
       <Avatar name={senderName} url={notification.activity?.actor.avatarUrl ?? null} size={18} />
-      <Label variant="footnote" color="labelSecondary" numberOfLines={2} style={styles.text}>
+      <Label variant="footnote" color="labelSecondary" style={styles.text}>
         <Label variant="footnote" color="labelSecondary" weight="semibold">
           {senderName}
         </Label>
@@ -28,5 +28,5 @@ export function SenderLine({ notification }: { notification: Notification }): Re
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: 6 },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -35,7 +35,11 @@ export function Banner({ icon, color, message, trailingText, onPress }: BannerPr
       <Label {...textProps} style={styles.message}>
         {message}
       </Label>
-      {trailingText !== undefined && <Label {...textProps}>{trailingText}</Label>}
+      {trailingText !== undefined && (
+        <Label {...textProps} style={styles.trailingText}>
+          {trailingText}
+        </Label>
+      )}
       {onPress && trailingText === undefined && <Icon icon={ChevronRight} color={color} />}
     </>
   );
@@ -61,4 +65,5 @@ const styles = StyleSheet.create({
     borderRadius: cornerRadius.card,
   },
   message: { flex: 1 },
+  trailingText: { maxWidth: '40%', textAlign: 'right' },
 });

@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { useIsFontLarge } from '../../hooks/useIsFontLarge';
 import {
   BAR_FONT_SCALE_LIMIT,
   cornerRadius,
@@ -27,6 +28,7 @@ export function FilterPill({
   onPress,
   ...accessibilityProps
 }: FilterPillProps): ReactElement {
+  const isFontLarge = useIsFontLarge();
   const palette = usePalette();
   const color = isActive ? 'green' : 'labelSecondary';
   return (
@@ -47,14 +49,14 @@ export function FilterPill({
         >
           {label}
         </Label>
-        {hasMenu && <Icon icon={ChevronDown} color={color} size={14} />}
+        {hasMenu && !isFontLarge && <Icon icon={ChevronDown} color={color} size={14} />}
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { flexShrink: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  target: { flexShrink: 1, maxWidth: 240, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

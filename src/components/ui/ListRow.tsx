@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { useIsFontLarge } from '../../hooks/useIsFontLarge';
 import { space, type ForegroundColor } from '../../theme';
 import { Label } from './Label';
 import { Touchable } from './Touchable';
@@ -25,6 +26,7 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const isFontLarge = useIsFontLarge();
   const content = (
     <>
       {leading}
@@ -37,9 +39,10 @@ export function ListRow({
             {detail}
           </Label>
         )}
+        {value !== undefined && isFontLarge && <Label color="labelSecondary">{value}</Label>}
       </View>
       <View style={styles.trailing}>
-        {value !== undefined && (
+        {value !== undefined && !isFontLarge && (
           <Label color="labelSecondary" style={styles.value}>
             {value}
           </Label>

@@ -17,10 +17,12 @@ interface NavigationBarProps {
 export function NavigationBar({ title, children }: NavigationBarProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Equal sides keep the title centered.
+  const sideStyle = [styles.side, children !== undefined && styles.wideSide];
   return (
     <>
       <View style={styles.bar}>
-        <View style={styles.side}>
+        <View style={sideStyle}>
           <IconButton
             icon={ChevronLeft}
             label={t('back')}
@@ -39,7 +41,7 @@ export function NavigationBar({ title, children }: NavigationBarProps): ReactEle
         >
           {title}
         </Label>
-        <View style={[styles.side, styles.actions]}>{children}</View>
+        <View style={[sideStyle, styles.actions]}>{children}</View>
       </View>
       <Hairline />
     </>
@@ -48,12 +50,8 @@ export function NavigationBar({ title, children }: NavigationBarProps): ReactEle
 
 const styles = StyleSheet.create({
   bar: { height: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space[8] },
-  side: {
-    flexGrow: 1,
-    flexBasis: 0,
-    minWidth: 2 * MIN_TOUCH_SIZE - space[8],
-    flexDirection: 'row',
-  },
+  side: { flexGrow: 1, flexBasis: 0, minWidth: MIN_TOUCH_SIZE, flexDirection: 'row' },
+  wideSide: { minWidth: 2 * MIN_TOUCH_SIZE - space[8] },
   actions: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });
