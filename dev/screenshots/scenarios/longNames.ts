@@ -16,6 +16,8 @@ export const captureLongNames: Scenario = async ({ page, github, captureState })
   github.addThread({ ...subject, type: 'Issue' }).addComment(author, '@sam-dev, is this expected?');
   github
     .addThread({ ...subject, checks: 'FAILURE', forkOwner: LOGIN, headBranch: REPOSITORY_NAME })
+    .addComment(author, `Moved from ${subject.repo}#1, as @${LOGIN} suggested.`)
+    .addReview(author, { comments: [{ body: 'Is this shared?', path: `${subject.repo}.ts` }] })
     .addReview(author, { state: 'CHANGES_REQUESTED', body: 'The migration is missing.' })
     .requestReview(author);
 

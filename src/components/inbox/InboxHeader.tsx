@@ -4,7 +4,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { searchChanged } from '../../store/inbox/inboxViewSlice';
 import { IconButton } from '../ui/IconButton';
@@ -19,7 +19,7 @@ export function InboxHeader(): ReactElement {
   const { t } = useTranslation('inbox');
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const titleVariant = useSafeAreaFrame().width < LARGE_TITLE_MIN_WIDTH ? 'title' : 'largeTitle';
+  const titleVariant = useWindowDimensions().width < LARGE_TITLE_MIN_WIDTH ? 'title' : 'largeTitle';
   return (
     <HeaderRow
       actions={
