@@ -35,6 +35,8 @@ export class FakeDevice {
   readonly keychain: FakeKeychain;
   readonly githubConfig: GitHubConfig;
   readonly openedUrls: string[] = [];
+  readonly focusedElements: unknown[] = [];
+  appearance = 'system';
   clipboardText = '';
   hapticFeedbackCount = 0;
   isDiskFull = false;
@@ -92,6 +94,12 @@ export class FakeDevice {
       },
       network: { isOnline: this.isOnline.get, subscribe: this.isOnline.subscribe },
       settingsStore: createSettingsStore(settingsStorage),
+      systemUi: {
+        setAppearance: appearance => {
+          this.appearance = appearance;
+        },
+        moveScreenReaderFocus: element => this.focusedElements.push(element),
+      },
       tokenStore: new KeychainTokenStore(this.keychain),
     };
   }

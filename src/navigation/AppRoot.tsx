@@ -7,7 +7,7 @@ import { ToastHost } from '../components/ToastHost';
 import { ScreenLayout } from '../components/ui/ScreenLayout';
 import { SheetHost } from '../components/ui/SheetHost';
 import { useAppSelector } from '../hooks/storeHooks';
-import { useSystemUi } from '../hooks/useSystemUi';
+import { useServices } from '../hooks/useServices';
 import { CrashScreen } from '../screens/CrashScreen';
 import { LockScreen } from '../screens/LockScreen';
 import { RecoveryScreen } from '../screens/RecoveryScreen';
@@ -19,7 +19,7 @@ export function AppRoot(): ReactElement {
   const appearance = useAppSelector(state => state.settings.appearance);
   const systemColorScheme = useColorScheme();
   const isDark = (appearance === 'system' ? systemColorScheme : appearance) === 'dark';
-  const systemUi = useSystemUi();
+  const { systemUi } = useServices();
 
   useEffect(() => systemUi.setAppearance(appearance), [appearance, systemUi]);
 

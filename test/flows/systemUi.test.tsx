@@ -1,25 +1,19 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Appearance } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { App } from '../../App';
-import { storeConnectedAccount } from '../../dev/services/storeConnectedAccount';
-import { SystemUiContext } from '../../src/hooks/useSystemUi';
-import { systemUi } from '../../src/services/device/systemUi';
-import { environment, github, SECOND } from '../support/environment';
-import { advanceClock, longPressRow, openRow, perform, press } from '../support/renderedApp';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { device, github, SECOND } from '../support/environment';
+import {
+  advanceClock,
+  launchConnected,
+  longPressRow,
+  openRow,
+  perform,
+  press,
+} from '../support/renderedApp';
 
 const TITLE = 'Date picker loses focus';
-const WINDOW_METRICS = {
-  frame: { x: 0, y: 0, width: 320, height: 568 },
-  insets: { top: 20, right: 0, bottom: 0, left: 0 },
-};
-
-const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
 
 function getFocusedTexts() {
-  return AccessibilityInfo.sendAccessibilityEvent.mock.calls
-    .filter(([, eventType]) => eventType === 'focus')
-    .map(([element]) => element.props.children);
+  return device.focusedElements.map(element => element.props.children);
 }
 
 function getAnnouncements() {
@@ -33,28 +27,20 @@ function typeCondition(text) {
 beforeEach(async () => {
   jest.clearAllMocks();
   github.addThread({ type: 'Issue', title: TITLE });
-  await storeConnectedAccount(environment);
-  render(
-    <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
-      <SystemUiContext value={systemUi}>
-        <App services={environment.startProcess()} />
-      </SystemUiContext>
-    </SafeAreaProvider>,
-  );
-  await perform(() => undefined);
+  await launchConnected();
 });
 
 test.each([
   ['Dark', 'dark'],
   ['Light', 'light'],
-  ['System', 'unspecified'],
+  ['System', 'system'],
 ])('the %s appearance sets the native color scheme to %s', async (name, expectedScheme) => {
   await press('Settings');
   await press(/^Appearance/);
 
   await press(name, 'radio');
 
-  expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
+  expect(device.appearance).toBe(expectedScheme);
 });
 
 describe('the screen reader', () => {

@@ -5,6 +5,7 @@ import {
   selectFilter,
   selectLane,
   swipeRow,
+  waitForFirstSync,
 } from '../../browser/previewActions';
 import type { Scenario } from '../ScreenshotSession';
 
@@ -48,6 +49,7 @@ export const captureSyncStates: Scenario = async ({ page, github, captureState }
 
 export const captureToggles: Scenario = async ({ page, github, captureState }) => {
   await connectAccount(page);
+  await waitForFirstSync(page);
   await swipeRow(page, 'Date picker loses focus', -200);
   await captureState('inbox-swipe');
 

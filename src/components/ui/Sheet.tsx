@@ -16,7 +16,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useServices } from '../../hooks/useServices';
-import { useSystemUi } from '../../hooks/useSystemUi';
 import { cornerRadius, space, usePalette } from '../../theme';
 import { Label } from './Label';
 import { SheetRegistryContext } from './SheetHost';
@@ -53,8 +52,7 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const { clock } = useServices();
-  const systemUi = useSystemUi();
+  const { clock, systemUi } = useServices();
 
   // The control that opened the sheet is now hidden from screen readers.
   const titleRef = useRef<Text>(null);

@@ -15,6 +15,7 @@ import { createNotifeeAlertNotifier } from './createNotifeeAlertNotifier';
 import { createSqliteConnection } from './createSqliteConnection';
 import { imageCache } from './imageCache';
 import { systemClock } from './systemClock';
+import { systemUi } from './systemUi';
 import { systemKeychain } from './systemKeychain';
 
 /** Twice GitHub's own 10-second limit for a request. */
@@ -42,6 +43,7 @@ export function createDeviceServices(): Services {
     links: { openUrl: url => Linking.openURL(url) },
     network: createNetworkMonitor(),
     settingsStore: createSettingsStore(AsyncStorage),
+    systemUi,
     tokenStore: new KeychainTokenStore(systemKeychain),
   };
 }

@@ -13,6 +13,7 @@ import type {
   NetworkMonitor,
 } from './platform';
 import type { SettingsStore } from './settingsStore';
+import type { SystemUi } from './systemUi';
 import type { TokenStore } from './tokenStore';
 
 /** The URLs have no trailing slash. */
@@ -39,5 +40,6 @@ export interface Services {
   links: LinkOpener;
   network: NetworkMonitor;
   settingsStore: SettingsStore;
+  systemUi: SystemUi;
   tokenStore: TokenStore;
 }
