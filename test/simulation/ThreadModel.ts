@@ -42,6 +42,8 @@ export class ThreadModel {
   wasEverArchived = false;
   /** GitHub does not list the mute state, so after a lost response and a refusal it is unknown. */
   hadMuteRevert = false;
+  /** A request that ends on the web before a sync has unmuted the thread only on GitHub. */
+  hadRequestEndedOnWeb = false;
 
   constructor(github, kind) {
     this.thread = THREAD_FACTORIES[kind](github);
@@ -59,7 +61,7 @@ export class ThreadModel {
       delete this.actions.read;
     }
     if (name === 'archive') {
-      this.dismissRequests(seenAt);
+      this.dismissRequests(Math.max(seenAt, this.lastWebChangeAt));
     }
   }
 
@@ -72,7 +74,7 @@ export class ThreadModel {
   recordUndo(name, notification) {
     this.forgetToggle(name);
     if (this.wasEverArchived) {
-      this.dismissRequests(notification.updatedAt);
+      this.dismissRequests(Math.max(notification.updatedAt, this.lastWebChangeAt));
     }
   }
 
@@ -100,7 +102,7 @@ export class ThreadModel {
     const isPullRequest = thread.subject.type === 'PullRequest';
     if (activity === 'viewerComment') {
       thread.addComment(users.viewer);
-      this.requestTimes = {};
+      this.endRequestsOnWeb();
       this.lastWebChangeAt = thread.updatedAt;
       return;
     }
@@ -141,7 +143,13 @@ export class ThreadModel {
 
   markDoneOnWeb() {
     this.lastWebChangeAt = this.thread.markDone().doneAt;
-    this.dismissRequests(Infinity);
+    this.wasEverArchived = true;
+    this.endRequestsOnWeb();
+  }
+
+  endRequestsOnWeb() {
+    this.hadRequestEndedOnWeb ||= Object.keys(this.requestTimes).length > 0;
+    this.requestTimes = {};
   }
 
   dismissRequests(seenAt) {

@@ -123,7 +123,10 @@ function findLostActions({ notification, server, model }) {
 
 function findDisagreements({ notification, server, model }, { doneFilter }) {
   const agreements = {
-    muted: Boolean(notification.manualMuted) === server.ignored || model.hadMuteRevert,
+    muted:
+      Boolean(notification.manualMuted) === server.ignored ||
+      model.hadMuteRevert ||
+      (!server.ignored && model.hadRequestEndedOnWeb),
     ...(server.done
       ? {
           // GitHub cannot undo "done", and a server that ignores `is_done` does not reveal it.

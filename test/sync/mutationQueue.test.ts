@@ -102,6 +102,17 @@ test('cancels an unsent mute with its unmute', async () => {
   expect(store.getState().sync.pendingCount).toBe(0);
 });
 
+test('sends a mute that follows a mention which ended the previous mute', async () => {
+  await toggle(thread, 'mute');
+  thread.addComment(users.tomas, '@sam-dev ping');
+  await refresh();
+
+  await toggle(thread, 'mute');
+  await advanceSeconds(3);
+
+  expect(thread.ignored).toBe(true);
+});
+
 test('sends the unmute after a mute whose response was lost', async () => {
   github.traffic.addFault(MUTATION_REQUEST, 'lostResponse', 1);
   await toggle(thread, 'mute');

@@ -48,12 +48,15 @@ export function planMutations(
     plan.thread = { ...current, ignoresRemoteDone: current.ignoresRemoteDone || mayBeDoneRemotely };
   }
 
-  if (Boolean(current.manualMuted) !== Boolean(previous.manualMuted)) {
-    const queuedOpposite = findQueued(current.manualMuted ? 'unmute' : 'mute');
-    if (queuedOpposite && !queuedOpposite.isAttempted) {
-      plan.canceledMutations.push(queuedOpposite);
+  // A mute is always sent, even after an unsent unmute, because GitHub can end a mute by itself.
+  if (current.manualMuted && !previous.manualMuted) {
+    plan.addedKinds.push('mute');
+  } else if (previous.manualMuted && !current.manualMuted) {
+    const queuedMute = findQueued('mute');
+    if (queuedMute && !queuedMute.isAttempted) {
+      plan.canceledMutations.push(queuedMute);
     } else {
-      plan.addedKinds.push(current.manualMuted ? 'mute' : 'unmute');
+      plan.addedKinds.push('unmute');
     }
   }
   return plan;

@@ -29,21 +29,19 @@ export async function settleMutation(
       // An undo or new activity canceled it in flight, and has set the thread's state.
       return [];
     }
-    // A later mutation of the same field is the opposite one, which a refusal makes unnecessary.
-    await deleteMutations(
-      transaction,
-      outcome === 'accepted'
-        ? [mutation]
-        : threadMutations.filter(queued => MANUAL_FIELD_BY_KIND[queued.kind] === field),
-    );
+    await deleteMutations(transaction, [mutation]);
 
     const stored = (await readThreadsById(transaction, [threadId])).get(threadId);
     if (!stored) {
       return [];
     }
     const thread = { ...stored, ...(outcome === 'accepted' && REMOTE_STATE_BY_KIND[kind]) };
-    const isToggleCurrent = Boolean(stored[field]) === (kind !== 'unmute');
-    if (outcome === 'refused' && isToggleCurrent && stored[field] !== mutation.previousValue) {
+    const isSuperseded = threadMutations.some(
+      queued => queued.id > id && MANUAL_FIELD_BY_KIND[queued.kind] === field,
+    );
+    const isToggleCurrent =
+      Boolean(stored[field]) === (kind !== 'unmute') && stored[field] !== mutation.previousValue;
+    if (outcome === 'refused' && isToggleCurrent && !isSuperseded) {
       thread[field] = mutation.previousValue;
       const syncState = await readSyncState(transaction);
       const unreportedReverts = [...syncState.unreportedReverts, { kind, title: thread.title }];
