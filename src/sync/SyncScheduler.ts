@@ -44,10 +44,6 @@ export class SyncScheduler {
     });
   }
 
-  isSyncing(): boolean {
-    return this.mutex.isLocked();
-  }
-
   setSyncInterval(syncIntervalMin: number): void {
     this.syncIntervalMin = syncIntervalMin;
     this.scheduleIntervalSync();

@@ -25,7 +25,8 @@ export async function saveFetchedThreads(
 
   function applyFetchedThread(stored: Thread, { listed, enrichment }: FetchedThread): Thread {
     const merged = listed ? mergeListedThread(stored, listed) : stored;
-    if (!enrichment) {
+    // The queue can store newer activity while an enrichment is in flight.
+    if (!enrichment || enrichment.thread.updatedAt < stored.updatedAt) {
       return merged;
     }
     const enriched: Thread = {

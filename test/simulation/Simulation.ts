@@ -16,9 +16,10 @@ const HOUR = 3_600_000;
 const MAX_RECOVERY_ROUNDS = 60;
 
 const FAULT_TARGETS = {
-  listing: /^GET \/api\/notifications/,
+  listing: /^GET \/api\/notifications\?/,
+  thread: /^GET \/api\/notifications\/threads/,
   graphql: /\/api\/graphql/,
-  mutation: /\/api\/notifications\/threads/,
+  mutation: /^(PATCH|PUT|DELETE) /,
 };
 
 /** Runs the app without React. Each step of a scenario calls the method that its `type` names. */

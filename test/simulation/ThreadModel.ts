@@ -137,7 +137,7 @@ export class ThreadModel {
     this.lastWebChangeAt = this.thread.markRead().lastReadAt;
     // Activity that was read before the app saw it is not new, so it neither counts nor ends an archive.
     if (!isCached || this.wasEverArchived) {
-      this.requestTimes = {};
+      this.endRequestsOnWeb();
     }
   }
 

@@ -62,7 +62,7 @@ const step = fc.oneof(
   defineStep(2, 'setOnline', { isOnline: fc.boolean() }),
   defineStep(1, 'setAppStatus', { status: fc.constantFrom('active', 'background') }),
   defineStep(4, 'addFault', {
-    target: fc.constantFrom('listing', 'graphql', 'mutation'),
+    target: fc.constantFrom('listing', 'thread', 'graphql', 'mutation'),
     fault: fc.constantFrom(
       500,
       504,

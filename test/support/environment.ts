@@ -15,10 +15,10 @@ export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
 export const API_REQUEST = / \/api\//;
-export const LIST_REQUEST = /^GET \/api\/notifications/;
+export const LIST_REQUEST = /^GET \/api\/notifications\?/;
 export const GRAPHQL_REQUEST = /^POST \/api\/graphql/;
 export const TOKEN_REQUEST = /^POST \/login\/oauth\/access_token/;
-export const MUTATION_REQUEST = / \/api\/notifications\/threads\//;
+export const MUTATION_REQUEST = /^(PATCH|PUT|DELETE) /;
 export const ENRICHMENT_REQUEST = request =>
   request.body?.query?.includes('EnrichThreads') ?? false;
 

@@ -144,6 +144,18 @@ test.each([
   },
 );
 
+test('does not let an archive dismiss a mention that arrives while it waits in the queue', async () => {
+  await toggle(secondThread, 'archive');
+  await toggle(thread, 'archive');
+  await advanceSeconds(5);
+
+  thread.addComment(users.tomas, '@sam-dev one more thing');
+  await advanceSeconds(1);
+
+  expect(getAcceptedMutations()).toEqual([`DELETE ${secondThread.id}`]);
+  expect(getNotification(thread)).toMatchObject({ archived: false, actorLogin: 'tomas-k' });
+});
+
 test('keeps the queue after a 401 and drains it after reconnecting', async () => {
   github.traffic.addFault(MUTATION_REQUEST, 401, 1);
   await toggle(thread, 'mute');

@@ -23,6 +23,13 @@ export function createNotificationRoutes(github: FakeGitHub): Router {
 
   router.get('/', (request, response) => sendListing(github, request, response));
 
+  router.get(
+    '/threads/:id',
+    handleThread((thread, _request, response) =>
+      response.json(createThreadPayload(github, thread)),
+    ),
+  );
+
   router.patch(
     '/threads/:id',
     handleThread((thread, _request, response) => {

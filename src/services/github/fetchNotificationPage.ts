@@ -1,9 +1,8 @@
 import * as v from 'valibot';
-import { SUBJECT_TYPES } from '../../types/subject';
 import type { ListedThread } from '../../types/thread';
-import { timestampSchema } from './commonSchemas';
 import type { GitHubClient } from './createGitHubClient';
 import { getLinkedPageNumbers } from './getLinkedPageNumbers';
+import { parseThread } from './parseThread';
 import { getServerTime, parseBody } from './sendRequest';
 
 const PAGE_SIZE = 50;
@@ -25,23 +24,6 @@ export interface NotificationPage {
   pollIntervalSec: number | null;
   serverTime: number | null;
 }
-
-const optionalUrlSchema = v.fallback(v.nullable(v.string()), null);
-
-const threadSchema = v.object({
-  id: v.string(),
-  unread: v.fallback(v.boolean(), true),
-  reason: v.fallback(v.string(), ''),
-  updated_at: timestampSchema,
-  last_read_at: v.fallback(v.nullable(timestampSchema), null),
-  repository: v.fallback(v.object({ full_name: v.string() }), { full_name: '' }),
-  subject: v.object({
-    title: v.fallback(v.string(), ''),
-    type: v.fallback(v.string(), ''),
-    url: optionalUrlSchema,
-    latest_comment_url: optionalUrlSchema,
-  }),
-});
 
 export async function fetchNotificationPage(
   client: GitHubClient,
@@ -79,27 +61,4 @@ export async function fetchNotificationPage(
 /** GitHub documents `YYYY-MM-DDTHH:MM:SSZ`, without milliseconds. */
 function formatTimestamp(time: number): string {
   return new Date(time).toISOString().replace(/\.\d+Z$/, 'Z');
-}
-
-function parseThread(entry: unknown): ListedThread | null {
-  const result = v.safeParse(threadSchema, entry);
-  if (!result.success) {
-    return null;
-  }
-  const { subject, ...thread } = result.output;
-  const subjectNumber = /\/(?:pulls|issues|discussions)\/(\d{1,9})$/.exec(subject.url ?? '')?.[1];
-  return {
-    id: thread.id,
-    repo: thread.repository.full_name,
-    subjectType: SUBJECT_TYPES.find(type => type === subject.type) ?? 'Other',
-    remoteSubjectType: subject.type,
-    subjectNumber: subjectNumber ? Number(subjectNumber) : null,
-    title: subject.title,
-    subjectUrl: subject.url,
-    latestCommentUrl: subject.latest_comment_url,
-    reason: thread.reason,
-    unreadRemote: thread.unread,
-    updatedAt: thread.updated_at,
-    lastReadAt: thread.last_read_at,
-  };
 }

@@ -1,5 +1,6 @@
 import type { Mutation, MutationKind } from '../../types/toggle';
 import type { GitHubClient } from './createGitHubClient';
+import { getThreadPath } from './fetchThread';
 import { isFailure } from './GitHubError';
 import type { ApiRequest } from './sendApiRequest';
 
@@ -7,7 +8,7 @@ export async function sendMutation(
   client: GitHubClient,
   { threadId, kind }: Mutation,
 ): Promise<void> {
-  const url = `/notifications/threads/${encodeURIComponent(threadId)}`;
+  const url = getThreadPath(threadId);
   const requests: Record<MutationKind, ApiRequest> = {
     read: { method: 'PATCH', url },
     archive: { method: 'DELETE', url },

@@ -3,7 +3,6 @@ import { waitForDelay } from '../../services/cancellation';
 import {
   markMutationAttempted,
   readFirstMutation,
-  readQueueSummary,
 } from '../../services/database/mutationRepository';
 import { readSyncState } from '../../services/database/syncStateRepository';
 import { isFailure } from '../../services/github/GitHubError';
@@ -15,8 +14,9 @@ import { saveSyncState } from '../saveSyncState';
 import { SessionTimer } from '../SessionTimer';
 import type { SyncContext } from '../SyncContext';
 import type { SyncScheduler } from '../SyncScheduler';
-import { getPollDelayMs, getRateLimitDelayMs, getRemainingMs } from '../syncTiming';
+import { getRateLimitDelayMs, getRemainingMs } from '../syncTiming';
 import { reportReverts } from './reportReverts';
+import { saveUnseenActivity } from './saveUnseenActivity';
 import { settleMutation } from './settleMutation';
 
 export const UNDO_WINDOW_MS = 5000;
@@ -31,8 +31,8 @@ const MAX_BACKOFF_MS = 5 * 60_000;
 export class MutationSender {
   private readonly mutex = new Mutex();
   private readonly timer: SessionTimer;
-  /** Mutations up to this ID were queued before the start of the latest listing. */
-  private verifiedMutationId = 0;
+  /** True after a pause, so that a sync precedes the replay. */
+  private needsSync = true;
   private lastWriteAt: number | null = null;
   private serverErrors = { mutationId: 0, count: 0 };
   private backoffMs = INITIAL_BACKOFF_MS;
@@ -79,7 +79,7 @@ export class MutationSender {
     await reportReverts(this.context);
     const mutation = await readFirstMutation(database);
     if (!mutation || !network.isOnline()) {
-      this.verifiedMutationId = 0;
+      this.needsSync = mutation !== undefined;
       return null;
     }
     const syncState = await readSyncState(database);
@@ -87,11 +87,7 @@ export class MutationSender {
     if (delayMs > 0) {
       return delayMs;
     }
-    const isListingCurrent =
-      !this.scheduler.isSyncing() && getPollDelayMs(syncState, clock.getTime()) > 0;
-    return mutation.id <= this.verifiedMutationId && isListingCurrent
-      ? this.attemptMutation(mutation)
-      : this.verifyQueue();
+    return this.needsSync ? this.syncBeforeReplay() : this.attemptMutation(mutation);
   }
 
   private getRequiredDelayMs({ kind, queuedAt }: Mutation, syncState: SyncState): number {
@@ -104,26 +100,23 @@ export class MutationSender {
     );
   }
 
-  /**
-   * GitHub has no conditional write, so a read or an archive would also dismiss activity that came
-   * after the last sync. A sync first cancels the mutations of such threads.
-   */
-  private async verifyQueue(): Promise<number> {
-    const { lastId } = await readQueueSummary(this.context.database);
-    if (!(await this.scheduler.requestSync('queue'))) {
-      return this.startBackoff();
-    }
-    this.verifiedMutationId = lastId;
-    return 0;
+  private async syncBeforeReplay(): Promise<number> {
+    this.needsSync = false;
+    return (await this.scheduler.requestSync('queue')) ? 0 : this.startBackoff();
   }
 
   private async attemptMutation(mutation: Mutation): Promise<number> {
     const { clock, database, github } = this.context;
-    if (!(await markMutationAttempted(database, mutation.id))) {
-      return 0;
-    }
-    this.lastWriteAt = clock.getTime();
+    const isDismissal = mutation.kind === 'read' || mutation.kind === 'archive';
     try {
+      // GitHub has no conditional write, so a dismissal would also cover activity since the last sync.
+      if (isDismissal && (await saveUnseenActivity(this.context, mutation.threadId))) {
+        return await this.syncBeforeReplay();
+      }
+      if (!(await markMutationAttempted(database, mutation.id))) {
+        return 0;
+      }
+      this.lastWriteAt = clock.getTime();
       await sendMutation(github, mutation);
     } catch (error) {
       return this.handleFailure(mutation, error);
@@ -154,7 +147,7 @@ export class MutationSender {
   private startBackoff(): number {
     const delayMs = this.backoffMs;
     this.backoffMs = Math.min(delayMs * 2, MAX_BACKOFF_MS);
-    this.verifiedMutationId = 0;
+    this.needsSync = true;
     return delayMs;
   }
 }
