@@ -53,9 +53,10 @@ export function planMutations(
     plan.addedKinds.push('mute');
   } else if (previous.manualMuted && !current.manualMuted) {
     const queuedMute = findQueued('mute');
-    if (queuedMute && !queuedMute.isAttempted) {
+    if (queuedMute) {
       plan.canceledMutations.push(queuedMute);
-    } else {
+    }
+    if (!queuedMute || queuedMute.isAttempted) {
       plan.addedKinds.push('unmute');
     }
   }
