@@ -5,7 +5,7 @@ import {
   requestConversation,
 } from '../store/conversation/conversationThunks';
 import { markThreadOpened } from '../store/threads/toggleThreads';
-import { getSeenUntil } from '../triage/getSeenUntil';
+import { getSeenUntil } from '../triage/conversation/getSeenUntil';
 import type { Conversation, ConversationFailure } from '../types/conversation';
 import type { Thread } from '../types/thread';
 import { useAppDispatch } from './storeHooks';

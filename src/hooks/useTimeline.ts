@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import { buildTimeline } from '../triage/buildTimeline';
+import { buildTimeline } from '../triage/conversation/buildTimeline';
 import type { Conversation } from '../types/conversation';
 import type { Expansion, TimelineItem } from '../types/timeline';
 import { useAppSelector } from './storeHooks';

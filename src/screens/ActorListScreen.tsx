@@ -15,7 +15,7 @@ import { StatusPanel } from '../components/ui/StatusPanel';
 import { useAppSelector } from '../hooks/storeHooks';
 import type { RouteParams } from '../navigation/routes';
 import { space } from '../theme';
-import { DEFAULT_ACTOR_LISTS } from '../triage/defaultActorLists';
+import { DEFAULT_ACTOR_LISTS } from '../triage/actors/defaultActorLists';
 
 export function ActorListScreen({
   route,

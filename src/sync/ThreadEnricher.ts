@@ -9,7 +9,7 @@ import {
 import { fetchRestSubject } from '../services/github/enrichment/fetchRestSubject';
 import { fetchReviewRequestUrls } from '../services/github/enrichment/fetchReviewRequestUrls';
 import { fetchSubjects, type SubjectResult } from '../services/github/enrichment/fetchSubjects';
-import { isMissingNewPosts } from '../triage/summarizeSubject';
+import { isMissingNewPosts } from '../triage/threads/summarizeSubject';
 import type { Thread } from '../types/thread';
 import { waitForAll } from './waitForAll';
 

@@ -5,7 +5,7 @@ import {
 } from '../services/database/threadRepository';
 import type { SubjectResult } from '../services/github/enrichment/fetchSubjects';
 import { RateLimitError, type GitHubError } from '../services/github/GitHubError';
-import { createThread, mergeListedThread } from '../triage/mergeListedThread';
+import { createThread, mergeListedThread } from '../triage/threads/mergeListedThread';
 import type { EnrichmentStatus, ListedThread, Thread } from '../types/thread';
 import { saveFetchedThreads, type FetchedThread } from './saveFetchedThreads';
 import type { SyncContext } from './SyncContext';

@@ -1,6 +1,6 @@
 import { throwIfCanceled } from '../services/cancellation';
 import { createGitHubClient } from '../services/github/createGitHubClient';
-import { applyManualChange } from '../triage/manualChanges';
+import { applyManualChange } from '../triage/threads/manualChanges';
 import type { Services } from '../types/services';
 import type { Database } from '../types/services/database';
 import type { ManualChange } from '../types/toggle';

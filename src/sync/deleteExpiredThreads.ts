@@ -1,7 +1,7 @@
 import { subMonths } from 'date-fns/subMonths';
 import { deleteConversations } from '../services/database/conversationRepository';
 import { deleteThreads, readThreadsUpdatedBefore } from '../services/database/threadRepository';
-import { isArchivedByUser } from '../triage/threadState';
+import { isArchivedByUser } from '../triage/threads/threadState';
 import type { SyncContext } from './SyncContext';
 
 const RETENTION_MONTHS = 6;

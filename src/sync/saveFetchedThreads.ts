@@ -1,9 +1,9 @@
 import { readActorLists } from '../services/database/actorListRepository';
 import type { SubjectResult } from '../services/github/enrichment/fetchSubjects';
-import { applySnapshot } from '../triage/applySnapshot';
-import { hasNewHumanRequest } from '../triage/hasNewHumanRequest';
-import { endMuteAndSnooze } from '../triage/manualChanges';
-import { mergeListedThread } from '../triage/mergeListedThread';
+import { applySnapshot } from '../triage/threads/applySnapshot';
+import { hasNewHumanRequest } from '../triage/actors/hasNewHumanRequest';
+import { endMuteAndSnooze } from '../triage/threads/manualChanges';
+import { mergeListedThread } from '../triage/threads/mergeListedThread';
 import type { ListedThread, Thread } from '../types/thread';
 import type { SyncContext } from './SyncContext';
 import { updateThreads } from './updateThreads';

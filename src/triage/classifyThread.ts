@@ -3,11 +3,11 @@ import type { ActorLists } from '../types/actor';
 import type { Notification } from '../types/notification';
 import type { Rule, RuleAction, RuleOutcome } from '../types/rule';
 import type { Thread } from '../types/thread';
-import { classifyActor } from './classifyActor';
-import { evaluateRules } from './evaluateRules';
-import { LANE_BY_ACTOR_KIND } from './laneByActorKind';
-import { resolveActor } from './resolveActor';
-import { isArchivedByUser, isRead } from './threadState';
+import { classifyActor } from './actors/classifyActor';
+import { evaluateRules } from './ruleEffects/evaluateRules';
+import { LANE_BY_ACTOR_KIND } from './actors/laneByActorKind';
+import { resolveActor } from './actors/resolveActor';
+import { isArchivedByUser, isRead } from './threads/threadState';
 
 export function classifyThread(
   thread: Thread,

@@ -1,5 +1,5 @@
 import type { ActorKind } from '../types/actor';
-import { parseBodySeverity } from './parseBodySeverity';
+import { parseBodySeverity } from './signals/parseBodySeverity';
 import { parseSeverity } from './parseSeverity';
 import { isSecuritySubjectType } from './subjectTypes';
 

@@ -1,6 +1,6 @@
 import { BUMPS, type Bump } from '../types/signals';
-import { compareVersions } from './compareVersions';
-import { parseUpdateTitle } from './parseUpdateTitle';
+import { compareVersions } from './signals/compareVersions';
+import { parseUpdateTitle } from './signals/parseUpdateTitle';
 
 // Each side of a pair includes every constraint of a compound range such as `^6.4 || ^7.0`, so that
 // one constraint is never compared alone.

@@ -1,5 +1,5 @@
 import { SEVERITIES, type Severity } from '../types/signals';
-import { normalizeTitle, parseUpdateTitle } from './parseUpdateTitle';
+import { normalizeTitle, parseUpdateTitle } from './signals/parseUpdateTitle';
 
 /** Includes the characters that join a word to a package name, a path or a compound. */
 const WORD_PATTERN = /(?:[\p{L}\p{N}_/@-]|\b\.\b)+/gu;

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { agents, createApp, createUser } from '../../dev/github/accounts';
-import { DEFAULT_ACTOR_LISTS } from '../../src/triage/defaultActorLists';
+import { DEFAULT_ACTOR_LISTS } from '../../src/triage/actors/defaultActorLists';
 import { device, environment, github } from '../support/environment';
 import { launch, launchConnected, perform, press } from '../support/renderedApp';
 

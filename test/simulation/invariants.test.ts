@@ -1,8 +1,8 @@
 import { memoize, pick } from 'es-toolkit';
 import fc from 'fast-check';
 import { NodeEnvironment } from '../../dev/services/NodeEnvironment';
-import { getStateFilter, isHiddenByRule } from '../../src/triage/stateFilters';
-import { isArchivedByUser } from '../../src/triage/threadState';
+import { getStateFilter, isHiddenByRule } from '../../src/triage/inbox/stateFilters';
+import { isArchivedByUser } from '../../src/triage/threads/threadState';
 import { scenarioArbitrary } from './scenarioArbitrary';
 import { Simulation } from './Simulation';
 

@@ -1,6 +1,6 @@
 import { createTemplateDraft } from '../../src/rules/templates';
 import { saveRule } from '../../src/store/rules/ruleThunks';
-import { getStateFilter } from '../../src/triage/stateFilters';
+import { getStateFilter } from '../../src/triage/inbox/stateFilters';
 import { getNotification, store } from './headlessApp';
 
 /** Appends a rule and returns its ID. */

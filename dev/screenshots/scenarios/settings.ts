@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core';
-import { DEFAULT_ACTOR_LISTS } from '../../../src/triage/defaultActorLists';
+import { DEFAULT_ACTOR_LISTS } from '../../../src/triage/actors/defaultActorLists';
 import { connectAccount, getButton } from '../../browser/previewActions';
 import type { Scenario } from '../ScreenshotSession';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { selectVisibleNotifications } from '../../store/inbox/inboxSelectors';
 import { toggleThreads } from '../../store/threads/toggleThreads';
-import { isHiddenByRule } from '../../triage/stateFilters';
+import { isHiddenByRule } from '../../triage/inbox/stateFilters';
 import { Banner } from '../ui/Banner';
 
 /** Rules archive only on the device. This turns the visible rule archives into manual ones. */

@@ -12,7 +12,7 @@ import { selectInboxEntries, selectIsSelecting } from '../../store/inbox/inboxSe
 import { selectionToggled } from '../../store/inbox/inboxViewSlice';
 import { refreshInbox } from '../../store/sync/refreshInbox';
 import { space } from '../../theme';
-import type { InboxEntry } from '../../triage/groupIntoSections';
+import type { InboxEntry } from '../../triage/inbox/groupIntoSections';
 import type { Notification } from '../../types/notification';
 import { useToggleRequests } from '../toggles/useToggleRequests';
 import { SectionCaption } from '../ui/SectionCaption';

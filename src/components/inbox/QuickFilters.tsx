@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { selectFilteredNotifications } from '../../store/inbox/inboxSelectors';
 import { searchChanged } from '../../store/inbox/inboxViewSlice';
 import { space } from '../../theme';
-import { QUICK_FILTERS, type SearchCriteria } from '../../triage/searchNotifications';
+import { QUICK_FILTERS, type SearchCriteria } from '../../triage/inbox/searchNotifications';
 import { ChoiceSheet } from '../ui/ChoiceSheet';
 import { FilterPill } from '../ui/FilterPill';
 

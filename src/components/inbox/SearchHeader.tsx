@@ -12,7 +12,7 @@ import {
   typography,
   usePalette,
 } from '../../theme';
-import type { SearchCriteria } from '../../triage/searchNotifications';
+import type { SearchCriteria } from '../../triage/inbox/searchNotifications';
 import { Icon } from '../ui/Icon';
 import { TextButton } from '../ui/TextButton';
 import { HeaderRow } from './HeaderRow';

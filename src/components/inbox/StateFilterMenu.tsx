@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { selectNotificationsByFilter } from '../../store/inbox/inboxSelectors';
 import { viewChanged, type InboxFilter } from '../../store/inbox/inboxViewSlice';
-import { STATE_FILTERS } from '../../triage/stateFilters';
+import { STATE_FILTERS } from '../../triage/inbox/stateFilters';
 import { ChoiceSheet } from '../ui/ChoiceSheet';
 import { FilterPill } from '../ui/FilterPill';
 import { STATE_FILTER_APPEARANCE } from './stateFilterAppearance';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
-import type { RuleMatch } from '../../triage/findRuleMatches';
+import type { RuleMatch } from '../../triage/ruleEffects/findRuleMatches';
 import { formatSubjectReference, getSenderName, getTitle } from '../inbox/describeNotification';
 import { getSubjectAppearance } from '../subjectAppearance';
 import { IconTile } from '../ui/IconTile';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { upsertRule } from '../../rules/ruleList';
 import { space } from '../../theme';
-import { findRuleMatches } from '../../triage/findRuleMatches';
+import { findRuleMatches } from '../../triage/ruleEffects/findRuleMatches';
 import type { RuleDraft } from '../../types/rule';
 import { Label } from '../ui/Label';
 import { PillButton } from '../ui/PillButton';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { classifyActor } from '../../triage/classifyActor';
+import { classifyActor } from '../../triage/actors/classifyActor';
 import type { ConversationPost } from '../../types/conversation';
 import type { Thread } from '../../types/thread';
 import { MarkdownBody } from '../markdown/MarkdownBody';

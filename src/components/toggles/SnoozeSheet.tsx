@@ -6,7 +6,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { formatClockTime } from '../../i18n/formatTime';
-import { getSnoozeTarget, SNOOZE_OPTIONS, type SnoozeOption } from '../../triage/snoozeTargets';
+import {
+  getSnoozeTarget,
+  SNOOZE_OPTIONS,
+  type SnoozeOption,
+} from '../../triage/threads/snoozeTargets';
 import { ChoiceSheet } from '../ui/ChoiceSheet';
 
 const OPTION_ICONS: Record<SnoozeOption, LucideIcon> = {

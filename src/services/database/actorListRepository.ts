@@ -1,4 +1,4 @@
-import { DEFAULT_ACTOR_LISTS } from '../../triage/defaultActorLists';
+import { DEFAULT_ACTOR_LISTS } from '../../triage/actors/defaultActorLists';
 import type { ActorLists } from '../../types/actor';
 import type { SqlExecutor } from '../../types/services/database';
 import { readSingleRow, writeSingleRow } from './jsonRows';

@@ -1,8 +1,8 @@
 import { compact } from 'es-toolkit';
 import type { SyncContext } from '../../sync/SyncContext';
 import { updateThreads } from '../../sync/updateThreads';
-import { endMuteAndSnooze } from '../../triage/manualChanges';
-import { getStateFilter } from '../../triage/stateFilters';
+import { endMuteAndSnooze } from '../../triage/threads/manualChanges';
+import { getStateFilter } from '../../triage/inbox/stateFilters';
 import type { Notification } from '../../types/notification';
 import { alertsRaised } from '../inbox/inboxViewSlice';
 import { selectNotifications } from '../threads/notificationSelectors';

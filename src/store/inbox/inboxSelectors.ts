@@ -1,6 +1,6 @@
-import { groupIntoSections } from '../../triage/groupIntoSections';
-import { searchNotifications } from '../../triage/searchNotifications';
-import { getStateFilter, isHiddenByRule } from '../../triage/stateFilters';
+import { groupIntoSections } from '../../triage/inbox/groupIntoSections';
+import { searchNotifications } from '../../triage/inbox/searchNotifications';
+import { getStateFilter, isHiddenByRule } from '../../triage/inbox/stateFilters';
 import type { Lane } from '../../types/actor';
 import type { Notification } from '../../types/notification';
 import { createLatestSelector } from '../createLatestSelector';

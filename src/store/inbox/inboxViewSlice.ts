@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { SearchCriteria } from '../../triage/searchNotifications';
-import type { StateFilter } from '../../triage/stateFilters';
+import type { SearchCriteria } from '../../triage/inbox/searchNotifications';
+import type { StateFilter } from '../../triage/inbox/stateFilters';
 import type { Lane } from '../../types/actor';
 import type { ListedThread } from '../../types/thread';
 import { sessionStarted } from '../session/sessionSlice';

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { DEFAULT_ACTOR_LISTS } from '../../triage/defaultActorLists';
+import { DEFAULT_ACTOR_LISTS } from '../../triage/actors/defaultActorLists';
 import type { ActorLists } from '../../types/actor';
 
 export const actorListsSlice = createSlice({

@@ -1,6 +1,6 @@
 import { without } from 'es-toolkit';
 import { i18n } from '../../i18n';
-import { DEFAULT_ACTOR_LISTS } from '../../triage/defaultActorLists';
+import { DEFAULT_ACTOR_LISTS } from '../../triage/actors/defaultActorLists';
 import type { ActorListKind } from '../../types/actor';
 import type { Toast } from '../toast/toastSlice';
 import { showToast } from '../toast/toastThunks';

@@ -1,7 +1,7 @@
 import { i18n } from '../../i18n';
 import { formatClockTime } from '../../i18n/formatTime';
 import { readThreadsById } from '../../services/database/threadRepository';
-import { applyManualChange, createManualChanges } from '../../triage/manualChanges';
+import { applyManualChange, createManualChanges } from '../../triage/threads/manualChanges';
 import type { ManualChange, Toggle } from '../../types/toggle';
 import { showSaveFailure, showToast } from '../toast/toastThunks';
 import type { AppThunk } from '../types';

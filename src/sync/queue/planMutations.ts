@@ -1,4 +1,4 @@
-import { hasNewActivity } from '../../triage/threadState';
+import { hasNewActivity } from '../../triage/threads/threadState';
 import type { Thread } from '../../types/thread';
 import type { Mutation, MutationKind } from '../../types/toggle';
 

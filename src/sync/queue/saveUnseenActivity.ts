@@ -1,7 +1,7 @@
 import { readThreadsById } from '../../services/database/threadRepository';
 import { fetchThread } from '../../services/github/fetchThread';
-import { mergeListedThread } from '../../triage/mergeListedThread';
-import { hasNewActivity } from '../../triage/threadState';
+import { mergeListedThread } from '../../triage/threads/mergeListedThread';
+import { hasNewActivity } from '../../triage/threads/threadState';
 import type { SyncContext } from '../SyncContext';
 import { updateThreads } from '../updateThreads';
 

@@ -1,0 +1,182 @@
+import { storeConnectedAccount } from '../../../dev/services/storeConnectedAccount';
+import { createGitHubClient } from '../../../src/services/github/createGitHubClient';
+import { unlockApp } from '../../../src/store/lock/unlockApp';
+import { connectAccount } from '../../../src/store/session/connectAccount';
+import { refreshInbox } from '../../../src/store/sync/refreshInbox';
+import {
+  clearRequests,
+  device,
+  environment,
+  findRequests,
+  github,
+  HOUR,
+  LIST_REQUEST,
+  MINUTE,
+  TOKEN_REQUEST,
+} from '../../support/environment';
+import {
+  advanceClock,
+  advanceSeconds,
+  getNotification,
+  launchConnected,
+  refresh,
+  relaunch,
+  store,
+  toggle,
+  waitForResponses,
+} from '../../support/headlessApp';
+import { storeLockedAccount } from '../../support/lockState';
+
+const UNAUTHORIZED_REQUEST = request => request.status === 401;
+
+beforeEach(() => {
+  github.options.tokensExpire = true;
+});
+
+function getSessionStatus() {
+  return store.getState().session.status;
+}
+
+async function isStoredTokenValid() {
+  const { accessToken } = await device.keychain.readCredentials();
+  return github.authorization.getScopes(accessToken) !== null;
+}
+
+test('refreshes a token before its expiry', async () => {
+  await launchConnected();
+
+  await advanceClock(8 * HOUR - MINUTE);
+
+  expect(findRequests(TOKEN_REQUEST)).toHaveLength(1);
+  expect(findRequests(UNAUTHORIZED_REQUEST)).toEqual([]);
+  expect(await isStoredTokenValid()).toBe(true);
+});
+
+test('two concurrent 401s cause one refresh', async () => {
+  github.authorization.revokeToken(await storeConnectedAccount(environment));
+  const client = createGitHubClient(environment.startProcess(), {
+    signal: new AbortController().signal,
+    onSessionExpired: jest.fn(),
+  });
+
+  const responses = await Promise.all([
+    client.sendRequest({ url: '/user' }),
+    client.sendRequest({ url: '/notifications' }),
+  ]);
+
+  expect(findRequests(UNAUTHORIZED_REQUEST)).toHaveLength(2);
+  expect(findRequests(TOKEN_REQUEST)).toHaveLength(1);
+  expect(responses.map(response => response.status)).toEqual([200, 200]);
+});
+
+test('a late 401 for an old token does not end a new session', async () => {
+  await launchConnected();
+  github.authorization.revokeAllTokens();
+  clearRequests();
+  const releaseResponses = github.traffic.holdResponses(UNAUTHORIZED_REQUEST);
+  const sync = store.dispatch(refreshInbox());
+  await waitForResponses(UNAUTHORIZED_REQUEST);
+  const accessToken = github.authorization.issuePersonalToken();
+  await store.dispatch(connectAccount(store.getState().session.account, { accessToken }));
+
+  releaseResponses();
+  await sync;
+  await environment.waitUntilIdle();
+
+  expect(getSessionStatus()).toBe('active');
+  expect(await device.keychain.readCredentials()).toEqual({ accessToken });
+});
+
+test.each([
+  ['GitHub refuses the refresh token', () => github.authorization.revokeAllTokens()],
+  ['the refreshed token gets a 401 too', () => github.traffic.addFault(LIST_REQUEST, 401)],
+])('expires the session when %s', async (_description, changeServer) => {
+  await launchConnected();
+  changeServer();
+
+  await refresh();
+
+  expect(findRequests(TOKEN_REQUEST)).toHaveLength(1);
+  expect(getSessionStatus()).toBe('expired');
+  expect(await device.keychain.listItems()).toEqual([]);
+});
+
+test.each(['connectionReset', 503, 404])(
+  'keeps the session and its queue when the refresh fails with %s',
+  async fault => {
+    const thread = github.addThread();
+    await launchConnected();
+    github.traffic.addFault(/^PATCH /, 401);
+    github.traffic.addFault(TOKEN_REQUEST, fault);
+
+    await toggle(thread, 'read');
+    await advanceSeconds(4);
+
+    expect(findRequests(TOKEN_REQUEST)).toHaveLength(1);
+    expect(getSessionStatus()).toBe('active');
+    expect(store.getState().sync.pendingCount).toBe(1);
+  },
+);
+
+test('retries a failed keychain write when the app enters the background', async () => {
+  await launchConnected();
+  device.keychain.isAvailable = false;
+  await advanceClock(8 * HOUR);
+  device.keychain.isAvailable = true;
+  expect(await isStoredTokenValid()).toBe(false);
+
+  device.appStatus.set('background');
+  await environment.waitUntilIdle();
+
+  expect(await isStoredTokenValid()).toBe(true);
+});
+
+describe('with the lock on and a keychain that prompts on a write', () => {
+  beforeEach(async () => {
+    await storeLockedAccount();
+    await relaunch();
+    await unlockAndWait();
+    device.keychain.promptsOnProtectedWrite = true;
+    device.biometrics.promptCount = 0;
+  });
+
+  async function unlockAndWait() {
+    device.appStatus.set('active');
+    await store.dispatch(unlockApp());
+    await environment.waitUntilIdle();
+  }
+
+  test('a sync in the background neither prompts nor spends the refresh token', async () => {
+    device.appStatus.set('background');
+    await advanceClock(8 * HOUR);
+
+    await refresh();
+
+    expect(device.biometrics.promptCount).toBe(0);
+    expect(findRequests(TOKEN_REQUEST)).toEqual([]);
+    expect(getSessionStatus()).toBe('active');
+  });
+
+  test('the unlock runs the deferred refresh and syncs', async () => {
+    device.appStatus.set('background');
+    await advanceClock(8 * HOUR);
+    const thread = github.addThread({ title: 'New thread' });
+
+    await unlockAndWait();
+
+    expect(await isStoredTokenValid()).toBe(true);
+    expect(getNotification(thread).title).toBe('New thread');
+  });
+
+  test('the next unlock retries a write whose prompt was canceled', async () => {
+    device.biometrics.result.set('failure');
+    await advanceClock(8 * HOUR);
+    expect(await isStoredTokenValid()).toBe(false);
+    device.appStatus.set('background');
+    device.biometrics.result.set('success');
+
+    await unlockAndWait();
+
+    expect(await isStoredTokenValid()).toBe(true);
+  });
+});
