@@ -6,7 +6,7 @@ const TOKEN_LIFETIME_SEC = 8 * 3600;
 const REFRESH_TOKEN_LIFETIME_SEC = 184 * 24 * 3600;
 const DEFAULT_SCOPES = ['notifications', 'repo'];
 
-export interface FakeDeviceCode {
+interface FakeDeviceCode {
   deviceCode: string;
   userCode: string;
   scopes: string[];
@@ -21,7 +21,7 @@ interface FakeToken {
   expiresAt: number;
 }
 
-export interface TokenResponse {
+interface TokenResponse {
   access_token: string;
   token_type: 'bearer';
   scope: string;

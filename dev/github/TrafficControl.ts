@@ -24,7 +24,7 @@ export interface RecordedRequest {
   chainLength: number;
 }
 
-export type RequestMatcher = RegExp | ((request: RecordedRequest) => boolean);
+type RequestMatcher = RegExp | ((request: RecordedRequest) => boolean);
 
 interface Fault {
   matcher: RequestMatcher;

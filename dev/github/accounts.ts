@@ -41,7 +41,6 @@ export const bots = {
   copilotReviewer: createApp('copilot-pull-request-reviewer', { id: 175728472 }),
   dependabot: createApp('dependabot'),
   gitguardian: createApp('gitguardian'),
-  netlify: createApp('netlify'),
   renovate: createApp('renovate'),
   snyk: createUser('snyk-bot'),
   stale: createApp('stale'),

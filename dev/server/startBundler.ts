@@ -8,7 +8,7 @@ import { requireWithNode } from '../requireWithNode';
 
 const BUNDLE_PATH = '/dev/index.bundle?platform=web&dev=true';
 
-export interface Bundler {
+interface Bundler {
   url: string;
   stop(): void;
 }

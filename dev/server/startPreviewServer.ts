@@ -8,7 +8,7 @@ import { createFakeGitHubApplication } from '../github/createFakeGitHubServer';
 import { requireWithNode } from '../requireWithNode';
 import { PreviewGitHub } from './PreviewGitHub';
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   previewGitHub: PreviewGitHub;
   stop(): void;

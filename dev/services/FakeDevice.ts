@@ -14,8 +14,10 @@ import { FakeKeychain } from './FakeKeychain';
 import { ObservableValue } from './ObservableValue';
 import { RecordingAlertNotifier } from './RecordingAlertNotifier';
 
+const REQUEST_TIMEOUT_MS = 20_000;
+
 /** What differs between the browser and Node. */
-export interface FakePlatform {
+interface FakePlatform {
   clock: FakeClock;
   connection: SqlConnection;
   githubUrl: string;
@@ -40,7 +42,6 @@ export class FakeDevice {
   clipboardText = '';
   hapticFeedbackCount = 0;
   isDiskFull = false;
-  requestTimeoutMs = 20_000;
 
   constructor(readonly platform: FakePlatform) {
     this.keychain = new FakeKeychain(platform.keychainStorage, this.biometrics);
@@ -79,7 +80,7 @@ export class FakeDevice {
       githubConfig: this.githubConfig,
       haptics: { playToggleFeedback: () => (this.hapticFeedbackCount += 1) },
       httpClient: axios.create({
-        timeout: this.requestTimeoutMs,
+        timeout: REQUEST_TIMEOUT_MS,
         proxy: false,
         adapter: config =>
           this.isOnline.get()

@@ -7,7 +7,6 @@ export class RecordingAlertNotifier implements AlertNotifier {
   readonly delivered = new ObservableValue<LocalNotification[]>([]);
   permission: 'undetermined' | 'granted' | 'denied' = 'undetermined';
   badgeCount = 0;
-  hasOpenedSystemSettings = false;
   private readonly pressRelay = new PressRelay();
 
   async hasPermission(): Promise<boolean> {
@@ -21,9 +20,7 @@ export class RecordingAlertNotifier implements AlertNotifier {
     return this.hasPermission();
   }
 
-  async openSystemSettings(): Promise<void> {
-    this.hasOpenedSystemSettings = true;
-  }
+  async openSystemSettings(): Promise<void> {}
 
   /** Records every call, whatever the permission is. */
   async showNotification(notification: LocalNotification): Promise<void> {

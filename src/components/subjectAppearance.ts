@@ -19,7 +19,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Tag from 'lucide-react-native/icons/tag';
 import X from 'lucide-react-native/icons/x';
-import { isSecuritySubjectType } from '../triage/subjectTypes';
+import { isSecuritySubjectType } from '../triage/subjectPredicates';
 import type { CheckState, SubjectState } from '../types/subject';
 import type { ListedThread } from '../types/thread';
 import type { IconAppearance } from './ui/Icon';

@@ -1,6 +1,6 @@
 export type DiffLineKind = 'added' | 'removed' | 'context';
 
-export interface DiffLine {
+interface DiffLine {
   kind: DiffLineKind;
   /** In the old file for a removed line, otherwise in the new file. */
   lineNumber: number;

@@ -9,7 +9,7 @@ export const SUGGESTION_LANGUAGE = 'suggestion';
 const DIFF_LANGUAGES = ['diff', 'patch'];
 
 /** Consecutive lines with one background. */
-export interface CodeSegment {
+interface CodeSegment {
   lineKind: DiffLineKind;
   tokens: CodeToken[];
 }

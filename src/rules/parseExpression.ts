@@ -8,14 +8,13 @@ import { TokenStream } from './TokenStream';
 export const MAX_EXPRESSION_LENGTH = 2000;
 const MAX_NESTING_DEPTH = 32;
 
-export interface ExpressionError {
+interface ExpressionError {
   /** One-based, in Unicode code points from the start of the expression. */
   column: number;
   message: string;
 }
 
-export type ParseResult =
-  { tree: SyntaxNode; error: null } | { tree: null; error: ExpressionError };
+type ParseResult = { tree: SyntaxNode; error: null } | { tree: null; error: ExpressionError };
 
 export function parseExpression(source: string): ParseResult {
   try {

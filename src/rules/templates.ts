@@ -11,7 +11,7 @@ export const TEMPLATE_IDS = [
   'teamReviews',
   ...PRESET_IDS,
 ] as const;
-export type TemplateId = (typeof TEMPLATE_IDS)[number];
+type TemplateId = (typeof TEMPLATE_IDS)[number];
 
 // A template for bot noise tests `actor`, never `author`, so a human's request stops it matching.
 // No template that hides items names `security`, because that would let it hide a security item.

@@ -12,7 +12,7 @@ import { getPollDelayMs, getRateLimitDelayMs, isFullSyncDue } from './syncTiming
  * `foreground` covers launch, return to the foreground and return of the network. `manual` and
  * `queue` follow a user's action, so the poll interval does not delay them.
  */
-export type SyncTrigger = 'foreground' | 'interval' | 'manual' | 'queue';
+type SyncTrigger = 'foreground' | 'interval' | 'manual' | 'queue';
 
 /** The only owner of polling. It runs one sync at a time, within GitHub's poll and rate limits. */
 export class SyncScheduler {

@@ -1,8 +1,8 @@
 import { groupBy, isEqual } from 'es-toolkit';
 import {
   appendMutations,
+  countMutations,
   deleteMutations,
-  readQueueSummary,
   readThreadMutations,
 } from '../services/database/mutationRepository';
 import { readThreadsById, writeThreads } from '../services/database/threadRepository';
@@ -12,7 +12,7 @@ import type { Mutation, NewMutation } from '../types/toggle';
 import { MANUAL_FIELD_BY_KIND, planMutations } from './queue/planMutations';
 import type { SyncContext } from './SyncContext';
 
-export interface ThreadUpdate {
+interface ThreadUpdate {
   threadId: string;
   /** Stands in for a missing row. Without it, the update of a missing row is skipped. */
   initialThread?: Thread;
@@ -74,10 +74,10 @@ export async function commitThreads(
   context: SyncContext,
   write: (transaction: SqlExecutor) => Promise<Thread[]>,
 ): Promise<void> {
-  const { threads, queue } = await context.database.runTransaction(async transaction => ({
+  const { threads, pendingCount } = await context.database.runTransaction(async transaction => ({
     threads: await write(transaction),
-    queue: await readQueueSummary(transaction),
+    pendingCount: await countMutations(transaction),
   }));
   context.listener.onThreadsSaved(threads);
-  context.listener.onPendingCountChanged(queue.count);
+  context.listener.onPendingCountChanged(pendingCount);
 }

@@ -1,14 +1,14 @@
 import type { ActorKind } from '../types/actor';
 import { parseBodySeverity } from './signals/parseBodySeverity';
 import { parseSeverity } from './parseSeverity';
-import { isSecuritySubjectType } from './subjectTypes';
+import { isSecuritySubjectType } from './subjectPredicates';
 
 const SCANNER_LOGINS = ['gitguardian[bot]', 'github-advanced-security[bot]'];
 const TITLE_MARKER_PATTERN = /\[security\]|\bCVE-\d{4}-\d{4,}|\bGHSA(?:-[a-z\d]{4}){3}\b/i;
 const DEPENDABOT_FOOTER_PATTERN = /automated security fix PRs/i;
 const SNYK_FIX_TITLE_PATTERN = /\bfix for\b|\bsecurity upgrade\b|\bvulnerabilit(?:y|ies)\b/i;
 
-export interface SecurityEvidence {
+interface SecurityEvidence {
   reason: string;
   /** GitHub's own type name, such as `RepositoryVulnerabilityAlert`. */
   subjectType: string;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { quoteString } from '../../rules/quoteString';
-import { reclassifyActor } from '../../store/inbox/reclassifyActor';
+import { reclassifyActor } from '../../store/settings/actorListThunks';
 import { space } from '../../theme';
 import type { Notification } from '../../types/notification';
 import { getSenderName } from '../inbox/describeNotification';

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { isSecuritySubjectType } from '../../triage/subjectTypes';
+import { isSecuritySubjectType } from '../../triage/subjectPredicates';
 import type { AccentColor } from '../../theme';
 import type { Notification } from '../../types/notification';
 import type { ListedThread } from '../../types/thread';

@@ -7,11 +7,10 @@ import { useServices } from '../../hooks/useServices';
 import type { TokenKind } from '../../markdown/highlightCode';
 import { splitCodeBlock, SUGGESTION_LANGUAGE } from '../../markdown/splitCodeBlock';
 import { showToast } from '../../store/toast/toastThunks';
-import { cornerRadius, MIN_TOUCH_SIZE, space, usePalette, type AccentColor } from '../../theme';
+import { cornerRadius, space, usePalette, type AccentColor } from '../../theme';
 import { Hairline } from '../ui/Hairline';
-import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
 import { Label } from '../ui/Label';
-import { Touchable } from '../ui/Touchable';
 import { CodeLines } from './CodeLines';
 import { getPanelBackground } from './getPanelBackground';
 import { HorizontalScroll } from './HorizontalScroll';
@@ -62,11 +61,7 @@ function ClipboardButton({ code }: { code: string }): ReactElement {
     dispatch(showToast('success', t('code.copied')));
   }
 
-  return (
-    <Touchable aria-label={t('code.copy')} onPress={copyCode} style={styles.button}>
-      <Icon icon={Copy} size={16} />
-    </Touchable>
-  );
+  return <IconButton icon={Copy} iconSize={16} label={t('code.copy')} onPress={copyCode} />;
 }
 
 function CodeContent({ code, language }: CodePanelProps): ReactElement {
@@ -95,11 +90,5 @@ const styles = StyleSheet.create({
   panel: { borderRadius: cornerRadius.control, overflow: 'hidden' },
   header: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1, padding: space[12] },
-  button: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   content: { paddingVertical: space[8] },
 });

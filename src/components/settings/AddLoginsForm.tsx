@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { addLogins } from '../../store/settings/editActorList';
+import { addLogins } from '../../store/settings/actorListThunks';
 import { MAX_LOGIN_COUNT, validateNewLogins } from '../../store/settings/validateNewLogins';
 import { space } from '../../theme';
 import type { ActorListKind } from '../../types/actor';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppDispatch } from '../../hooks/storeHooks';
-import { removeLogin } from '../../store/settings/editActorList';
+import { removeLogin } from '../../store/settings/actorListThunks';
 import { space } from '../../theme';
 import type { ActorListKind } from '../../types/actor';
 import { Icon } from '../ui/Icon';

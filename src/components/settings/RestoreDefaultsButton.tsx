@@ -2,7 +2,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../hooks/storeHooks';
-import { restoreDefaultLogins } from '../../store/settings/editActorList';
+import { restoreDefaultLogins } from '../../store/settings/actorListThunks';
 import type { ActorListKind } from '../../types/actor';
 import { ConfirmationSheet } from '../ui/ConfirmationSheet';
 import { PillButton } from '../ui/PillButton';

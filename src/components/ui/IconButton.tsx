@@ -10,12 +10,19 @@ interface IconButtonProps {
   label: string;
   onPress(): void;
   color?: ForegroundColor;
+  iconSize?: number;
 }
 
-export function IconButton({ icon, label, onPress, color }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  iconSize = 22,
+}: IconButtonProps): ReactElement {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.button}>
-      <Icon icon={icon} color={color} size={22} />
+      <Icon icon={icon} color={color} size={iconSize} />
     </Touchable>
   );
 }

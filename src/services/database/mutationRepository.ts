@@ -23,13 +23,9 @@ export function readThreadMutations(
   );
 }
 
-export async function readQueueSummary(
-  executor: SqlExecutor,
-): Promise<{ count: number; lastId: number }> {
-  const [row] = await executor.execute(
-    'SELECT count(*) AS count, max(id) AS lastId FROM mutation_queue',
-  );
-  return { count: Number(row?.count), lastId: Number(row?.lastId) };
+export async function countMutations(executor: SqlExecutor): Promise<number> {
+  const [row] = await executor.execute('SELECT count(*) AS count FROM mutation_queue');
+  return Number(row?.count);
 }
 
 export async function appendMutations(

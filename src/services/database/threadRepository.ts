@@ -20,6 +20,10 @@ export async function readThreadsById(
   return new Map(threads.map(thread => [thread.id, thread]));
 }
 
+export async function readThread(executor: SqlExecutor, id: string): Promise<Thread | undefined> {
+  return (await readThreadsById(executor, [id])).get(id);
+}
+
 export function readThreadsByEnrichmentStatus(
   executor: SqlExecutor,
   statuses: EnrichmentStatus[],

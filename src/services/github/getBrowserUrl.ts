@@ -1,4 +1,5 @@
 import type { Thread } from '../../types/thread';
+import { encodeRepositoryPath } from './encodeRepositoryPath';
 
 const PATH_BY_SUBJECT_TYPE: Record<string, string> = {
   PullRequest: '/pulls',
@@ -25,7 +26,7 @@ export function getBrowserUrl(thread: Thread, webUrl: string): string {
   if (thread.repo === '') {
     return `${webUrl}/notifications`;
   }
-  const repositoryPath = thread.repo.split('/').map(encodeURIComponent).join('/');
+  const repositoryPath = encodeRepositoryPath(thread.repo);
   const pageUrl = thread.details?.url ?? `${webUrl}/${repositoryPath}${getSubjectPath(thread)}`;
   return pageUrl.includes('#')
     ? pageUrl

@@ -1,5 +1,5 @@
 import { readActorLists } from '../../services/database/actorListRepository';
-import { readQueueSummary } from '../../services/database/mutationRepository';
+import { countMutations } from '../../services/database/mutationRepository';
 import { readSyncState } from '../../services/database/syncStateRepository';
 import { readAllThreads } from '../../services/database/threadRepository';
 import { createSyncSession } from '../../sync/createSyncSession';
@@ -19,7 +19,7 @@ export function startSession(account: Account): AppThunk {
     await dispatch(loadRules());
     dispatch(actorListsChanged(await readActorLists(database)));
     dispatch(syncStateChanged(await readSyncState(database)));
-    dispatch(pendingCountChanged((await readQueueSummary(database)).count));
+    dispatch(pendingCountChanged(await countMutations(database)));
     dispatch(threadsLoaded(await readAllThreads(database)));
     dispatch(sessionStarted(account));
     runtime.session = createSyncSession(runtime.services, {

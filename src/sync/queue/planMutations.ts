@@ -9,7 +9,7 @@ export const MANUAL_FIELD_BY_KIND = {
   unmute: 'manualMuted',
 } as const;
 
-export interface MutationPlan {
+interface MutationPlan {
   thread: Thread;
   addedKinds: MutationKind[];
   canceledMutations: Mutation[];

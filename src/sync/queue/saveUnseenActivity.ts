@@ -1,4 +1,4 @@
-import { readThreadsById } from '../../services/database/threadRepository';
+import { readThread } from '../../services/database/threadRepository';
 import { fetchThread } from '../../services/github/fetchThread';
 import { mergeListedThread } from '../../triage/threads/mergeListedThread';
 import { hasNewActivity } from '../../triage/threads/threadState';
@@ -11,7 +11,7 @@ import { updateThreads } from '../updateThreads';
  */
 export async function saveUnseenActivity(context: SyncContext, threadId: string): Promise<boolean> {
   const listed = await fetchThread(context.github, threadId);
-  const stored = (await readThreadsById(context.database, [threadId])).get(threadId);
+  const stored = await readThread(context.database, threadId);
   if (!listed || !stored || !hasNewActivity(stored, listed)) {
     return false;
   }

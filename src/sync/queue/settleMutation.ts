@@ -1,6 +1,6 @@
 import { deleteMutations, readThreadMutations } from '../../services/database/mutationRepository';
 import { readSyncState, writeSyncState } from '../../services/database/syncStateRepository';
-import { readThreadsById, writeThreads } from '../../services/database/threadRepository';
+import { readThread, writeThreads } from '../../services/database/threadRepository';
 import type { Thread } from '../../types/thread';
 import type { Mutation, MutationKind } from '../../types/toggle';
 import type { SyncContext } from '../SyncContext';
@@ -31,7 +31,7 @@ export async function settleMutation(
     }
     await deleteMutations(transaction, [mutation]);
 
-    const stored = (await readThreadsById(transaction, [threadId])).get(threadId);
+    const stored = await readThread(transaction, threadId);
     if (!stored) {
       return [];
     }

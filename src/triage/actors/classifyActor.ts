@@ -1,7 +1,7 @@
 import type { Actor, ActorKind, ActorLists } from '../../types/actor';
 import type { ActorKindSource } from '../../types/notification';
 
-export interface ActorClassification {
+interface ActorClassification {
   kind: ActorKind;
   source: ActorKindSource;
 }

@@ -2,7 +2,7 @@ import type { ActorKind, ActorLists } from '../../types/actor';
 import type { ActorResolution, ActorSource } from '../../types/notification';
 import type { Activity, Thread } from '../../types/thread';
 import { classifyActor } from './classifyActor';
-import { isSecuritySubjectType } from '../subjectTypes';
+import { isSecuritySubjectType } from '../subjectPredicates';
 
 /** The actor is the newest human requester, else the latest poster, else the subject's author. */
 export function resolveActor(thread: Thread, actorLists: ActorLists): ActorResolution {

@@ -6,7 +6,7 @@ import { classifyActor, hasLogin } from '../actors/classifyActor';
 
 const BOT_CARD_ID = 'bots';
 
-export interface TimelineOptions {
+interface TimelineOptions {
   actorLists: ActorLists;
   viewerLogin: string;
   /** Other people's later posts are new. With null, no post is. */

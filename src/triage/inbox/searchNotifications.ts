@@ -1,5 +1,6 @@
 import { deburr, partition } from 'es-toolkit';
 import type { Notification } from '../../types/notification';
+import { isClosedOrMerged } from '../subjectPredicates';
 
 export const QUICK_FILTERS = [
   'unread',
@@ -18,7 +19,7 @@ export interface SearchCriteria {
 
 const PREDICATES: Record<QuickFilter, (notification: Notification) => boolean> = {
   unread: ({ read }) => !read,
-  finished: ({ details }) => details?.state === 'merged' || details?.state === 'closed',
+  finished: ({ details }) => isClosedOrMerged(details?.state),
   directReview: ({ details }) => details?.reviewRequest === 'direct',
   teamReview: ({ details }) => details?.reviewRequest === 'team',
   mentions: ({ reason, pendingHumanRequests }) =>

@@ -1,6 +1,7 @@
 import type { CompiledRule } from '../../rules/compileRules';
 import type { Notification } from '../../types/notification';
 import type { RuleAction, SkipReason } from '../../types/rule';
+import { isClosedOrMerged } from '../subjectPredicates';
 
 const HIDING_ACTIONS: RuleAction[] = ['archive', 'collapse', 'mute'];
 const PROTECTED_REQUESTS_WHILE_OPEN = ['mention', 'assignment', 'directReview'] as const;
@@ -19,7 +20,7 @@ export function findSkipReason(
     return 'alert';
   }
   const { details, pendingHumanRequests } = item;
-  const isClosed = details?.state === 'closed' || details?.state === 'merged';
+  const isClosed = isClosedOrMerged(details?.state);
   if (pendingHumanRequests.length > 0) {
     const kinds = isClosed ? PROTECTED_REQUESTS_WHEN_CLOSED : PROTECTED_REQUESTS_WHILE_OPEN;
     const protectedKind = kinds.find(kind =>

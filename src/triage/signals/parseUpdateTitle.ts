@@ -8,7 +8,7 @@ const PREFIX_PATTERNS = [
 
 const VERB_PATTERN = /^(?:bump|update|upgrade|security upgrade) /;
 
-export interface UpdateTitle {
+interface UpdateTitle {
   /** The emoji, tags and commit types before the verb. */
   prefix: string;
   /** The text after the verb. */

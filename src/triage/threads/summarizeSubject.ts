@@ -3,6 +3,7 @@ import type { SubjectSnapshot } from '../../types/subject';
 import type { SubjectDetails, Thread } from '../../types/thread';
 import { hasLogin } from '../actors/classifyActor';
 import { findPendingRequests, type ViewerParticipation } from '../actors/findPendingRequests';
+import { isClosedOrMerged } from '../subjectPredicates';
 import { summarizePost } from './summarizePost';
 
 /** Reduces a fetched subject to the facts that are stored. `thread.details` is the previous result. */
@@ -58,7 +59,7 @@ function getViewerParticipation(
 }
 
 function getReviewRequest(snapshot: SubjectSnapshot): SubjectDetails['reviewRequest'] {
-  if (snapshot.state === 'closed' || snapshot.state === 'merged') {
+  if (isClosedOrMerged(snapshot.state)) {
     return null;
   }
   if (snapshot.hasDirectReviewRequest) {

@@ -1,7 +1,7 @@
 import { bots, createUser, users } from '../../../dev/github/accounts';
 import { addDependabotUpdate } from '../../../dev/seed/addDependabotUpdate';
 import { moveRule } from '../../../src/store/rules/ruleThunks';
-import { saveActorList } from '../../../src/store/settings/settingsThunks';
+import { addLogins } from '../../../src/store/settings/actorListThunks';
 import { clock, github, HOUR } from '../../support/environment';
 import {
   advanceClock,
@@ -118,7 +118,7 @@ describe('a security item', () => {
     await launchConnected();
     expect(getNotification(thread).security).toBe(false);
 
-    await store.dispatch(saveActorList('bot', ['patcher']));
+    await store.dispatch(addLogins('bot', ['patcher']));
 
     expect(getNotification(thread).security).toBe(true);
   });

@@ -2,6 +2,7 @@ import type { Conversation, PullRequestChanges } from '../../../types/conversati
 import type { SubjectState } from '../../../types/subject';
 import type { ListedThread } from '../../../types/thread';
 import type { GitHubClient } from '../createGitHubClient';
+import { encodeRepositoryPath } from '../encodeRepositoryPath';
 import { fetchAllPages } from '../fetchAllPages';
 import { GitHubError } from '../GitHubError';
 import { parseBody } from '../sendRequest';
@@ -89,7 +90,7 @@ async function fetchPullRequest(
 }
 
 function getApiPath({ repo, subjectNumber }: ListedThread, resource: 'issues' | 'pulls'): string {
-  return `/repos/${repo.split('/').map(encodeURIComponent).join('/')}/${resource}/${subjectNumber}`;
+  return `/repos/${encodeRepositoryPath(repo)}/${resource}/${subjectNumber}`;
 }
 
 function ignoreGitHubError(error: unknown): null {

@@ -45,7 +45,7 @@ const dataSchema = v.object({ repository: v.object({ pullRequest: statusPageSche
 export type ReviewThreadState = v.InferOutput<typeof threadStateSchema>;
 
 /** The facts of a pull request that only GraphQL provides. */
-export interface PullRequestStatus {
+interface PullRequestStatus {
   checks: CheckState | null;
   reviewDecision: ReviewDecision | null;
   threadStates: ReviewThreadState[];

@@ -1,18 +1,28 @@
 import { without } from 'es-toolkit';
 import { i18n } from '../../i18n';
+import { readActorLists, writeActorLists } from '../../services/database/actorListRepository';
 import { DEFAULT_ACTOR_LISTS } from '../../triage/actors/defaultActorLists';
-import type { ActorListKind } from '../../types/actor';
+import type { ActorListKind, ActorLists } from '../../types/actor';
 import type { Toast } from '../toast/toastSlice';
-import { showToast } from '../toast/toastThunks';
+import { showSaveFailure, showToast } from '../toast/toastThunks';
 import type { AppThunk } from '../types';
+import { actorListsChanged } from './actorListsSlice';
 import { replaceActorList } from './replaceActorList';
-import { updateActorLists } from './settingsThunks';
 
 export function addLogins(kind: ActorListKind, newLogins: string[]): AppThunk<Promise<boolean>> {
   return editActorList(kind, logins => [...logins, ...newLogins], {
     kind: 'success',
     message: i18n.t('settings:actorList.added', { count: newLogins.length, login: newLogins[0] }),
     canUndo: newLogins.length > 0,
+  });
+}
+
+/** Moves `login` to the list `kind`. */
+export function reclassifyActor(login: string, kind: ActorListKind): AppThunk<Promise<boolean>> {
+  return editActorList(kind, logins => [...logins, login], {
+    kind: 'success',
+    message: i18n.t(`explanation:treatedAs.${kind}`, { login }),
+    canUndo: true,
   });
 }
 
@@ -51,5 +61,28 @@ function editActorList(
       dispatch(showToast(toast.kind, toast.message, toast.canUndo ? undo : undefined));
     }
     return isStored;
+  };
+}
+
+/**
+ * Applies `update` to the stored lists in one transaction, so that overlapping edits all take
+ * effect, and reclassifies the cache. Resolves with false, after a toast, when storing fails.
+ */
+function updateActorLists(
+  update: (actorLists: ActorLists) => ActorLists,
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { services }) => {
+    try {
+      const actorLists = await services.database.runTransaction(async transaction => {
+        const updatedLists = update(await readActorLists(transaction));
+        await writeActorLists(transaction, updatedLists);
+        return updatedLists;
+      });
+      dispatch(actorListsChanged(actorLists));
+      return true;
+    } catch {
+      dispatch(showSaveFailure());
+      return false;
+    }
   };
 }
