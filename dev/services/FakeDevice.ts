@@ -38,6 +38,7 @@ export class FakeDevice {
   readonly githubConfig: GitHubConfig;
   readonly openedUrls: string[] = [];
   readonly focusedElements: unknown[] = [];
+  readonly announcements: string[] = [];
   appearance = 'system';
   clipboardText = '';
   hapticFeedbackCount = 0;
@@ -100,6 +101,7 @@ export class FakeDevice {
           this.appearance = appearance;
         },
         moveScreenReaderFocus: element => this.focusedElements.push(element),
+        announceMessage: message => this.announcements.push(message),
       },
       tokenStore: new KeychainTokenStore(this.keychain),
     };

@@ -7,7 +7,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
@@ -52,7 +52,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
 
 function ToastView({ toast, clearance }: { toast: Toast; clearance: number }): ReactElement {
   const { t } = useTranslation();
-  const { clock } = useServices();
+  const { clock, systemUi } = useServices();
   const dispatch = useAppDispatch();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -64,9 +64,9 @@ function ToastView({ toast, clearance }: { toast: Toast; clearance: number }): R
 
   useEffect(() => {
     if (!isHeld && !isBehindLock) {
-      AccessibilityInfo.announceForAccessibility(toast.message);
+      systemUi.announceMessage(toast.message);
     }
-  }, [isBehindLock, isHeld, toast]);
+  }, [isBehindLock, isHeld, systemUi, toast]);
 
   useEffect(() => {
     if (isHeld) {

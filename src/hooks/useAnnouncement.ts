@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useIsBehindLock } from './useIsBehindLock';
 import { useServices } from './useServices';
 
@@ -11,15 +10,12 @@ const DEBOUNCE_DELAY_MS = 500;
  * on Android.
  */
 export function useAnnouncement(message: string | undefined): void {
-  const { clock } = useServices();
+  const { clock, systemUi } = useServices();
   const isBehindLock = useIsBehindLock();
   useEffect(() => {
     if (message === undefined || isBehindLock) {
       return undefined;
     }
-    return clock.startTimer(
-      () => AccessibilityInfo.announceForAccessibility(message),
-      DEBOUNCE_DELAY_MS,
-    );
-  }, [clock, isBehindLock, message]);
+    return clock.startTimer(() => systemUi.announceMessage(message), DEBOUNCE_DELAY_MS);
+  }, [clock, isBehindLock, message, systemUi]);
 }

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import { getStore } from '../../src/store/createStore';
 import { showToast } from '../../src/store/toast/toastThunks';
 import { clock, device, github, HOUR, MINUTE, SECOND } from '../support/environment';
@@ -228,12 +228,11 @@ describe('with a timeout of immediately', () => {
     'a toast of kind %s is neither shown nor announced',
     async kind => {
       await lockAndFailPrompt();
-      const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
 
       await dispatchToast(kind, 'Private title');
 
       expect(screen.queryByText('Private title')).toBeNull();
-      expect(announce).not.toHaveBeenCalled();
+      expect(device.announcements).toEqual([]);
     },
   );
 

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { device, github, SECOND } from '../support/environment';
 import {
   advanceClock,
@@ -16,16 +15,11 @@ function getFocusedTexts() {
   return device.focusedElements.map(element => element.props.children);
 }
 
-function getAnnouncements() {
-  return AccessibilityInfo.announceForAccessibility.mock.calls.flat();
-}
-
 function typeCondition(text) {
   return perform(() => fireEvent.changeText(screen.getByLabelText('Condition'), text));
 }
 
 beforeEach(async () => {
-  jest.clearAllMocks();
   github.addThread({ type: 'Issue', title: TITLE });
   await launchConnected();
 });
@@ -65,7 +59,7 @@ describe('the screen reader', () => {
     await longPressRow(TITLE);
     await advanceClock(SECOND);
 
-    expect(getAnnouncements()).toEqual(['1 selected']);
+    expect(device.announcements).toEqual(['1 selected']);
   });
 
   test('announces only the error that remains when typing pauses', async () => {
@@ -76,6 +70,6 @@ describe('the screen reader', () => {
     await typeCondition('actor ==');
     await advanceClock(SECOND);
 
-    expect(getAnnouncements()).toEqual([expect.stringMatching(/^Column 9: /)]);
+    expect(device.announcements).toEqual([expect.stringMatching(/^Column 9: /)]);
   });
 });

@@ -5,4 +5,5 @@ export const systemUi: SystemUi = {
   setAppearance: appearance =>
     Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
   moveScreenReaderFocus: element => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
+  announceMessage: message => AccessibilityInfo.announceForAccessibility(message),
 };

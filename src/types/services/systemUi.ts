@@ -6,4 +6,6 @@ export interface SystemUi {
   /** Applies to scroll indicators, text selection menus and Android's navigation bar. */
   setAppearance(appearance: Settings['appearance']): void;
   moveScreenReaderFocus(element: HostInstance): void;
+  /** Makes the screen reader speak `message`. */
+  announceMessage(message: string): void;
 }

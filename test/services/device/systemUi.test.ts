@@ -1,4 +1,4 @@
-import { Appearance } from 'react-native';
+import { AccessibilityInfo, Appearance } from 'react-native';
 import { systemUi } from '../../../src/services/device/systemUi';
 
 test.each([
@@ -11,4 +11,12 @@ test.each([
   systemUi.setAppearance(appearance);
 
   expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
+});
+
+test('passes an announcement to the screen reader', () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+
+  systemUi.announceMessage('Archived');
+
+  expect(announce).toHaveBeenLastCalledWith('Archived');
 });
