@@ -58,7 +58,7 @@ export class FakeGitHub implements ThreadEnvironment {
     return ++this.lastId;
   }
 
-  /** Whole seconds, as on GitHub, and strictly increasing even when the clock stands still. */
+  /** Whole seconds, as on GitHub, and strictly increasing even when `clock` does not advance. */
   createTimestamp(): number {
     if (this.pastTime !== null) {
       this.pastTime += PAST_ACTIVITY_INTERVAL_MS;

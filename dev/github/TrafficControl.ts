@@ -62,7 +62,7 @@ export class TrafficControl {
     this.faults = [];
   }
 
-  takeFault(request: RecordedRequest): FaultKind | undefined {
+  consumeFault(request: RecordedRequest): FaultKind | undefined {
     const fault = this.faults.find(
       ({ matcher, remainingCount }) => remainingCount > 0 && matchesRequest(matcher, request),
     );

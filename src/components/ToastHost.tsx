@@ -59,24 +59,24 @@ function ToastView({ toast, clearance }: { toast: Toast; clearance: number }): R
   const isError = toast.kind === 'error';
   const appStatus = useAppStatus();
   const isBehindLock = useIsBehindLock();
-  // The queue can fail in the background, and that error waits for the user.
-  const isHeld = isError && (appStatus !== 'active' || isBehindLock);
+  // A mutation can fail in the background, so an error is deferred until the app is visible.
+  const isDeferred = isError && (appStatus !== 'active' || isBehindLock);
 
   useEffect(() => {
-    if (!isHeld && !isBehindLock) {
+    if (!isDeferred && !isBehindLock) {
       systemUi.announceMessage(toast.message);
     }
-  }, [isBehindLock, isHeld, systemUi, toast]);
+  }, [isBehindLock, isDeferred, systemUi, toast]);
 
   useEffect(() => {
-    if (isHeld) {
+    if (isDeferred) {
       return undefined;
     }
     return clock.startTimer(
       () => dispatch(toastDismissed()),
       isError ? ERROR_DURATION_MS : UNDO_WINDOW_MS,
     );
-  }, [clock, dispatch, isError, isHeld, toast]);
+  }, [clock, dispatch, isError, isDeferred, toast]);
 
   return (
     <Animated.View

@@ -52,7 +52,7 @@ export function useConversation(thread: Thread): ConversationState {
     let isCurrent = true;
     setRequestFailure(null);
     void dispatch(requestConversation(openedThread)).then(({ conversation, failure }) => {
-      // The cache also records which posts the user has seen, so it only takes what is shown.
+      // The cache also records which posts the user has seen, so a stale result is not stored.
       if (!isCurrent) {
         return;
       }

@@ -58,7 +58,7 @@ export function useNotificationOpener(): NotificationOpener {
     [navigation, openNotification, store],
   );
 
-  // The notifier holds a press until the unlock, so that nothing is opened or marked read before it.
+  // The notifier buffers a press until the unlock, so that nothing is opened or marked read before it.
   useEffect(
     () => (isLocked ? undefined : alertNotifier.subscribeToPresses(revealThreads)),
     [alertNotifier, isLocked, revealThreads],

@@ -18,14 +18,17 @@ const ALIGNMENTS = ['left', 'center', 'right'] as const;
 const LANGUAGE_CLASS_PREFIX = 'language-';
 
 /** What an element passes to its descendants, so that an inline element can contain blocks. */
-type Inherited = Pick<NodeAttributes, 'formats' | 'href' | 'alignment'>;
+type InheritedAttributes = Pick<NodeAttributes, 'formats' | 'href' | 'alignment'>;
 
-export function convertToBlocks(nodes: HtmlNode[], inherited: Inherited = {}): MarkdownNode[] {
+export function convertToBlocks(
+  nodes: HtmlNode[],
+  inherited: InheritedAttributes = {},
+): MarkdownNode[] {
   return groupIntoBlocks(convertNodes(nodes, inherited), inherited.alignment);
 }
 
 /** The result mixes blocks with `text` and `image` nodes. */
-function convertNodes(nodes: HtmlNode[], inherited: Inherited): MarkdownNode[] {
+function convertNodes(nodes: HtmlNode[], inherited: InheritedAttributes): MarkdownNode[] {
   return nodes.flatMap(node =>
     typeof node === 'string'
       ? convertText(node, inherited)
@@ -33,7 +36,10 @@ function convertNodes(nodes: HtmlNode[], inherited: Inherited): MarkdownNode[] {
   );
 }
 
-function extendInherited(inherited: Inherited, element: HtmlElement): Inherited {
+function extendInherited(
+  inherited: InheritedAttributes,
+  element: HtmlElement,
+): InheritedAttributes {
   const { formats = [], href, alignment } = inherited;
   const { tagName, attributes, hasEndTag } = element;
   const format = hasEndTag ? FORMAT_BY_TAG.get(tagName) : undefined;
@@ -49,7 +55,7 @@ function extendInherited(inherited: Inherited, element: HtmlElement): Inherited 
   };
 }
 
-function convertElement(element: HtmlElement, inherited: Inherited): MarkdownNode[] {
+function convertElement(element: HtmlElement, inherited: InheritedAttributes): MarkdownNode[] {
   const { tagName, attributes, children, hasEndTag } = element;
   switch (tagName) {
     case 'br':
@@ -96,13 +102,13 @@ function convertCodeBlock(pre: HtmlElement): MarkdownNode {
   return createLeaf('codeBlock', code, { language });
 }
 
-function convertBlockquote(blockquote: HtmlElement, inherited: Inherited): MarkdownNode {
+function convertBlockquote(blockquote: HtmlElement, inherited: InheritedAttributes): MarkdownNode {
   const alertKind = extractAlertKind(blockquote);
   const blocks = convertToBlocks(blockquote.children, inherited);
   return createNode(alertKind ? 'alert' : 'blockquote', blocks, { alertKind });
 }
 
-function convertList(list: HtmlElement, inherited: Inherited): MarkdownNode {
+function convertList(list: HtmlElement, inherited: InheritedAttributes): MarkdownNode {
   const start = parseInt(list.attributes.start ?? '', 10);
   let nextOrdinal = Number.isNaN(start) ? 1 : start;
   const items = list.children.flatMap(child => {
@@ -119,7 +125,7 @@ function convertList(list: HtmlElement, inherited: Inherited): MarkdownNode {
   return createNode('list', groupIntoBlocks(items));
 }
 
-function convertDetails(details: HtmlElement, inherited: Inherited): MarkdownNode[] {
+function convertDetails(details: HtmlElement, inherited: InheritedAttributes): MarkdownNode[] {
   const [summary] = findChildren(details, 'summary');
   const blocks = convertToBlocks(
     details.children.filter(child => child !== summary),

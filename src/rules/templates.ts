@@ -13,7 +13,7 @@ export const TEMPLATE_IDS = [
 ] as const;
 type TemplateId = (typeof TEMPLATE_IDS)[number];
 
-// A template for bot noise tests `actor`, never `author`, so a human's request stops it matching.
+// A template that hides bots tests `actor`, never `author`, so a human's request stops it matching.
 // No template that hides items names `security`, because that would let it hide a security item.
 const TEMPLATES: Record<TemplateId, Pick<RuleDraft, 'expression' | 'action'>> = {
   minorUpdates: {

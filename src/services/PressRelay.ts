@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../types/services/platform';
 
-/** Passes notification presses to one listener, and holds the latest while there is none. */
+/** Passes notification presses to one listener, and buffers the latest while there is none. */
 export class PressRelay {
   private listener: ((threadIds: string[]) => void) | null = null;
   private pendingThreadIds: string[] | null = null;

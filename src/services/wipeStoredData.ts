@@ -11,17 +11,17 @@ export async function wipeStoredData(services: Services): Promise<boolean> {
   // A full disk can refuse the marker, and must not prevent the deletion.
   await settingsStore.markWipePending().catch(noop);
   const results = [
-    await reportSuccess(tokenStore.deleteCredentials()),
-    await reportSuccess(wipeDatabase(services.database, services.databaseFile)),
-    await reportSuccess(services.imageCache.clearImages()),
-    await reportSuccess(services.backgroundScheduler.unregisterTask()),
-    await reportSuccess(services.alertNotifier.clearNotifications()),
+    await isFulfilled(tokenStore.deleteCredentials()),
+    await isFulfilled(wipeDatabase(services.database, services.databaseFile)),
+    await isFulfilled(services.imageCache.clearImages()),
+    await isFulfilled(services.backgroundScheduler.unregisterTask()),
+    await isFulfilled(services.alertNotifier.clearNotifications()),
   ];
   tokenStore.setProtection(false);
-  return results.every(Boolean) && reportSuccess(settingsStore.clearStorage());
+  return results.every(Boolean) && isFulfilled(settingsStore.clearStorage());
 }
 
-function reportSuccess(step: Promise<void>): Promise<boolean> {
+function isFulfilled(step: Promise<void>): Promise<boolean> {
   return step.then(
     () => true,
     () => false,

@@ -8,7 +8,7 @@ import type { Revert } from '../types/toggle';
 export interface SyncListener {
   onThreadsSaved(threads: Thread[]): void;
   onThreadsDeleted(threadIds: string[]): void;
-  /** A sync has stored all of its threads. It waits for the result, and so does the queue. */
+  /** Called once a sync has stored all of its threads. The sync awaits the returned promise. */
   onThreadsImported(): Promise<void>;
   onSyncStateSaved(syncState: SyncState): void;
   /** Null when no sync is running. */

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { readSyncState } from '../services/database/syncStateRepository';
 import type { SyncState } from '../types/sync';
-import { describeFailure } from './describeFailure';
+import { getFailureSyncState } from './getFailureSyncState';
 import { saveSyncState } from './saveSyncState';
 import { SessionTimer } from './SessionTimer';
 import type { SyncContext } from './SyncContext';
@@ -33,7 +33,7 @@ export class SyncScheduler {
   requestSync(trigger: SyncTrigger): Promise<boolean> {
     return this.mutex.runExclusive(async () => {
       try {
-        return await this.syncIfPermitted(trigger);
+        return await this.runSyncIfPermitted(trigger);
       } catch {
         if (!this.context.signal.aborted) {
           this.context.listener.onStorageFailed();
@@ -50,7 +50,7 @@ export class SyncScheduler {
   }
 
   /** Rejects only when the database is unavailable. */
-  private async syncIfPermitted(trigger: SyncTrigger): Promise<boolean> {
+  private async runSyncIfPermitted(trigger: SyncTrigger): Promise<boolean> {
     const { clock, database, network } = this.context;
     this.isForegroundSyncPending ||= trigger === 'foreground';
     const syncState = await readSyncState(database);
@@ -86,7 +86,7 @@ export class SyncScheduler {
       await syncNotifications(this.context, mode);
       return true;
     } catch (error) {
-      await saveSyncState(this.context, describeFailure(error, clock.getTime()));
+      await saveSyncState(this.context, getFailureSyncState(error, clock.getTime()));
       return false;
     } finally {
       listener.onProgressChanged(null);

@@ -80,11 +80,11 @@ export class ThreadEnricher {
     );
   }
 
-  private async fetchBatch(threads: Thread[], window: PostWindow): Promise<SubjectResult[]> {
+  private async fetchBatch(threads: Thread[], postWindow: PostWindow): Promise<SubjectResult[]> {
     if (threads.some(thread => thread.subjectType === 'PullRequest')) {
       this.reviewRequestUrls ??= fetchReviewRequestUrls(this.client).catch(() => null);
     }
-    const results = await fetchSubjects(this.client, threads, window);
+    const results = await fetchSubjects(this.client, threads, postWindow);
     const reviewRequestUrls = (await this.reviewRequestUrls) ?? null;
     return results.map(result => restrictToViewerTeams(result, reviewRequestUrls));
   }

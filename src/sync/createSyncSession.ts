@@ -17,9 +17,9 @@ const BACKGROUND_WRITE_COUNT = 20;
 export interface SyncSession {
   context: SyncContext;
   scheduler: SyncScheduler;
-  /** Resolves once `changes` and their queue rows are stored. GitHub follows later. */
+  /** Resolves once `changes` and their queue rows are stored. The mutations are sent later. */
   saveManualChanges(changes: ManualChange[]): Promise<void>;
-  /** Does one round of everything that timers do while the app is open. */
+  /** Ends expired snoozes, runs one sync and sends a batch of queued mutations. */
   runBackgroundWork(): Promise<void>;
   /** Cancels all requests and timers. A response that arrives later writes nothing. */
   stop(): void;
@@ -49,7 +49,7 @@ export function createSyncSession(
     viewerLogin,
   };
   const scheduler = new SyncScheduler(context, syncIntervalMin, trigger => {
-    // GitHub is reachable, so a queue in backoff can resume, unless it made this sync itself.
+    // GitHub is reachable, so a queue in backoff can resume, unless the queue requested this sync.
     if (trigger !== 'queue') {
       void mutationSender.drainQueue();
     }

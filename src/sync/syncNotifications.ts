@@ -4,7 +4,7 @@ import type { SyncState } from '../types/sync';
 import { adoptRemoteDone } from './adoptRemoteDone';
 import { deleteExpiredThreads } from './deleteExpiredThreads';
 import { listNotifications, type Listing } from './listNotifications';
-import { describeFailure } from './describeFailure';
+import { getFailureSyncState } from './getFailureSyncState';
 import { saveSyncState } from './saveSyncState';
 import type { SyncContext } from './SyncContext';
 import { ThreadImporter } from './ThreadImporter';
@@ -49,7 +49,7 @@ export async function syncNotifications(context: SyncContext, mode: SyncMode): P
     pollIntervalSec: firstPage.pollIntervalSec ?? previousState.pollIntervalSec,
     lastSyncAt: now,
     ...(enrichmentError
-      ? describeFailure(enrichmentError, now)
+      ? getFailureSyncState(enrichmentError, now)
       : { lastError: null, rateLimitedUntil: null }),
   });
 }
@@ -62,7 +62,7 @@ function createPollQuery({ lastModified, lastServerTime }: SyncState): ListingQu
   };
 }
 
-/** A poll sees a part of the account, so it can set the two notices but not clear them. */
+/** A poll is partial, so it can set `isTruncated` and `hasPartialSsoResults` but not clear them. */
 function getListingState(
   previous: SyncState,
 

@@ -14,7 +14,7 @@ import type { SyncContext } from './SyncContext';
 
 interface ThreadUpdate {
   threadId: string;
-  /** Stands in for a missing row. Without it, the update of a missing row is skipped. */
+  /** The default for a missing row. Without it, the update of a missing row is skipped. */
   initialThread?: Thread;
   /** Only a user's action is reverted when GitHub refuses its mutation. */
   isUserAction?: boolean;
@@ -50,13 +50,13 @@ export async function updateThreads(context: SyncContext, updates: ThreadUpdate[
         changedThreads.push(plan.thread);
       }
       canceledMutations.push(...plan.canceledMutations);
-      const revertedThread = isUserAction ? previous : plan.thread;
+      const threadAfterRefusal = isUserAction ? previous : plan.thread;
       for (const kind of plan.addedKinds) {
         addedMutations.push({
           threadId,
           kind,
           queuedAt,
-          previousValue: revertedThread[MANUAL_FIELD_BY_KIND[kind]],
+          previousValue: threadAfterRefusal[MANUAL_FIELD_BY_KIND[kind]],
           isAttempted: false,
         });
       }

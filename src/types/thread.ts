@@ -68,7 +68,10 @@ export interface ManualState {
   ignoresRemoteDone: boolean;
 }
 
-/** `failed` is retried by every sync; `inaccessible` only on new activity or a manual refresh. */
+/**
+ * `failed` also marks a thread whose enrichment has not run yet, and every sync retries it.
+ * `inaccessible` is retried only on new activity or a manual refresh.
+ */
 export type EnrichmentStatus = 'complete' | 'failed' | 'inaccessible';
 
 /** A stored thread. `Notification` adds what is derived from it. */
@@ -82,7 +85,7 @@ export interface Thread extends ListedThread, ManualState {
   initiallyReadUntil: number;
   /** Requests up to this time were dismissed by an archive. */
   dismissedUntil: number;
-  /** Requests up to this time have had their chance of a local notification. */
+  /** Requests up to this time raise no further local notification. */
   requestsAnnouncedUntil: number;
   isAlertRaised: boolean;
 }

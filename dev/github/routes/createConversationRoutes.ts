@@ -21,7 +21,7 @@ export function createConversationRoutes(github: FakeGitHub): Router {
   function addRoute(path: string, createBody: (thread: FakeThread) => object): void {
     router.get(
       path,
-      handleSubject(github, isRequested, (thread, request, response) => {
+      handleSubject(github, isRequestedSubject, (thread, request, response) => {
         const body = createBody(thread);
         return Array.isArray(body) ? selectPage(github, request, response, body, PAGE_SIZES) : body;
       }),
@@ -44,7 +44,7 @@ export function createConversationRoutes(github: FakeGitHub): Router {
 }
 
 /** Every pull request is also an issue. */
-function isRequested({ subject }: FakeThread, { params, path }: Request): boolean {
+function isRequestedSubject({ subject }: FakeThread, { params, path }: Request): boolean {
   const hasRequestedType =
     subject.type === 'PullRequest' || (subject.type === 'Issue' && path.startsWith('/issues/'));
   return hasRequestedType && String(subject.number) === params.number;

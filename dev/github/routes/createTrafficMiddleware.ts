@@ -40,7 +40,7 @@ export function createTrafficMiddleware(github: FakeGitHub): RequestHandler {
     };
     response.set('Date', new Date(github.getTime()).toUTCString());
 
-    const fault = traffic.takeFault(record);
+    const fault = traffic.consumeFault(record);
     if (fault === undefined) {
       next();
     } else if (fault === 'lostResponse') {

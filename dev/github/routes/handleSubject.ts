@@ -5,14 +5,14 @@ import type { FakeThread } from '../FakeThread';
 /** Handles a route under `/repos/:owner/:name`, with GitHub's responses for renames and lost access. */
 export function handleSubject(
   github: FakeGitHub,
-  isRequested: (thread: FakeThread, request: Request) => boolean,
+  isRequestedSubject: (thread: FakeThread, request: Request) => boolean,
   createBody: (thread: FakeThread, request: Request, response: Response) => unknown,
 ): RequestHandler {
   return (request, response, next) => {
     const repo = `${request.params.owner}/${request.params.name}`;
     const thread = github
       .findRepositoryThreads(repo)
-      .find(candidate => isRequested(candidate, request));
+      .find(candidate => isRequestedSubject(candidate, request));
     if (thread?.subject.access === 'forbidden') {
       response
         .status(403)

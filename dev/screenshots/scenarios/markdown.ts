@@ -37,7 +37,7 @@ async function openConversation(page: Page, title: string): Promise<void> {
   await page.getByTestId('markdown-body').waitFor();
 }
 
-async function scrollBy(page: Page, distance: number): Promise<void> {
+async function scrollPage(page: Page, distance: number): Promise<void> {
   await page.mouse.move(8, 300);
   await page.mouse.wheel(0, distance);
 }
@@ -66,7 +66,7 @@ export const captureCorpus: Scenario = async ({ page, github, captureState }) =>
     }
     await captureState(`markdown-${title}-expanded`);
 
-    await scrollBy(page, SCROLL_STEP);
+    await scrollPage(page, SCROLL_STEP);
     await captureState(`markdown-${title}-scrolled`);
     await getButton(page, 'Back').click();
   }

@@ -23,14 +23,14 @@ export function NotificationSettingsGroup(): ReactElement {
   const { isGranted, requestPermission } = useNotificationPermission();
   const [wasDenied, setWasDenied] = useState(false);
 
-  async function askForPermission(): Promise<void> {
+  async function promptForPermission(): Promise<void> {
     setWasDenied(!(await requestPermission()));
   }
 
   async function changeRequestSetting(isOn: boolean): Promise<void> {
     await dispatch(saveSettings({ notifiesHumanRequests: isOn }));
     if (isOn) {
-      await askForPermission();
+      await promptForPermission();
     }
   }
 
@@ -42,7 +42,7 @@ export function NotificationSettingsGroup(): ReactElement {
           leading={<IconTile icon={ShieldAlert} color="red" />}
           title={t('alerts')}
           value={isGranted ? t('allowed') : undefined}
-          trailing={!isGranted && <TextButton label={t('allow')} onPress={askForPermission} />}
+          trailing={!isGranted && <TextButton label={t('allow')} onPress={promptForPermission} />}
         />
         <ListRow
           leading={<IconTile {...LANE_APPEARANCE.humans} />}

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Notification } from '../../types/notification';
 import type { RuleOutcome } from '../../types/rule';
 
-// These functions put the classifier's result into words, and decide nothing themselves.
+// These functions only format the result of `classifyThread`.
 
 type Translate = TFunction<['explanation', 'common']>;
 
@@ -14,9 +14,8 @@ export function explainActor(
   if (request) {
     return `${t(`actor.requests.${request.kind}`)} ${t('actor.requestPriority')}`;
   }
-  return t(
-    `actor.${actorSource === 'latestPost' || actorSource === 'author' ? actorSource : enrichmentStatus}`,
-  );
+  const isActorKnown = actorSource === 'latestPost' || actorSource === 'author';
+  return t(`actor.${isActorKnown ? actorSource : enrichmentStatus}`);
 }
 
 export function explainLane(

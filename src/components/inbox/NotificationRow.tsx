@@ -68,7 +68,7 @@ export const NotificationRow = memo(function NotificationRowView({
         onOpenChange={isOpen => onSwipedRowChange(isOpen ? id : null)}
         onToggle={name => onToggle([id], name)}
       >
-        {isAtRest => (
+        {isSwipeIdle => (
           <Touchable
             role={isSelecting ? 'checkbox' : 'button'}
             aria-checked={isSelected}
@@ -81,8 +81,10 @@ export const NotificationRow = memo(function NotificationRowView({
               { name: 'select', label: t('selection.select') },
             ]}
             onAccessibilityAction={handleAccessibilityAction}
-            onPress={isAtRest ? () => (isSelecting ? onSelect : onOpen)(notification) : undefined}
-            onLongPress={isAtRest ? () => onSelect(notification) : undefined}
+            onPress={
+              isSwipeIdle ? () => (isSelecting ? onSelect : onOpen)(notification) : undefined
+            }
+            onLongPress={isSwipeIdle ? () => onSelect(notification) : undefined}
           >
             <NotificationContent
               notification={notification}

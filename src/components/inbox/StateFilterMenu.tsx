@@ -38,14 +38,14 @@ function StateFilterSheet({
 }): ReactElement {
   const { t } = useTranslation('inbox');
   const dispatch = useAppDispatch();
-  const notificationsByState = useAppSelector(selectNotificationsByFilter);
+  const notificationsByFilter = useAppSelector(selectNotificationsByFilter);
   return (
     <ChoiceSheet
       title={t('filterTitle')}
       choices={STATE_FILTERS.map(filter => ({
         key: filter,
         title: t(`filters.${filter}`),
-        value: String(notificationsByState[filter].length),
+        value: String(notificationsByFilter[filter].length),
         appearance: STATE_FILTER_APPEARANCE[filter],
       }))}
       selectedKey={selectedFilter}

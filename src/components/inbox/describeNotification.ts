@@ -71,7 +71,7 @@ export function describeReason(
   };
 }
 
-/** The actor's own words. A review request has none, so the requester's latest post stands in. */
+/** Falls back to the actor's latest post when `activity` has no text, as for a review request. */
 export function getSnippet({ activity, actorLogin, details }: Notification): string | null {
   const posts = details ? [...details.latestPosts, details.creation] : [];
   return activity?.snippet ?? posts.find(post => post.actor.login === actorLogin)?.snippet ?? null;

@@ -65,7 +65,7 @@ export function TimelineList({
   );
 
   function scrollToItem(index: number): void {
-    // An animation would measure the rows on its way, which moves the target.
+    // An animation would measure the intermediate rows, which changes the offset of `index`.
     void listRef.current?.scrollToIndex({ index, viewOffset: -space[12], animated: false });
   }
 

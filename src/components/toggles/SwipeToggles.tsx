@@ -32,8 +32,8 @@ interface SwipeTogglesProps {
   isOpen: boolean;
   onOpenChange(isOpen: boolean): void;
   onToggle(name: ToggleName): void;
-  /** `isAtRest` is false from the start of a swipe until the row has closed. */
-  children(isAtRest: boolean): ReactNode;
+  /** `isSwipeIdle` is false from the start of a swipe until the row has closed. */
+  children(isSwipeIdle: boolean): ReactNode;
 }
 
 /** A swipe to the right toggles read. A swipe to the left reveals the other three toggles. */
@@ -85,18 +85,17 @@ export function SwipeToggles({
       scheduleOnRN(handleSwipeStart);
     })
     .onUpdate(({ translationX }) => {
-      // A swipe that closes the row stops at its resting position.
+      // A swipe that closes the row stops at offset 0.
       const maxOffset = startOffset.get() < 0 ? 0 : LEADING_WIDTH;
       offset.set(clamp(startOffset.get() + translationX, -TRAILING_WIDTH, maxOffset));
     })
     .onEnd(({ translationX, velocityX }, isCompleted) => {
       const projectedOffset = startOffset.get() + translationX + velocityX * PROJECTION_SEC;
-      if (isCompleted && startOffset.get() >= 0 && translationX >= READ_THRESHOLD) {
+      const wasOpen = startOffset.get() < 0;
+      const openThreshold = wasOpen ? BUTTON_WIDTH - TRAILING_WIDTH : -BUTTON_WIDTH;
+      if (isCompleted && !wasOpen && translationX >= READ_THRESHOLD) {
         scheduleOnRN(applyToggle, toggles.read);
-      } else if (
-        isCompleted &&
-        projectedOffset < (startOffset.get() < 0 ? BUTTON_WIDTH - TRAILING_WIDTH : -BUTTON_WIDTH)
-      ) {
+      } else if (isCompleted && projectedOffset < openThreshold) {
         offset.set(withTiming(-TRAILING_WIDTH, SETTLE_ANIMATION));
       } else {
         scheduleOnRN(onOpenChange, false);

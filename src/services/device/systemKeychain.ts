@@ -17,7 +17,7 @@ import {
   type KeychainItem,
 } from '../../types/services/keychain';
 
-const SERVICES: Record<KeychainItem, string> = {
+const SERVICE_NAME_BY_ITEM: Record<KeychainItem, string> = {
   standard: 'app.trilane.github',
   protected: 'app.trilane.github.protected',
 };
@@ -43,7 +43,7 @@ export const systemKeychain: Keychain = {
   async readItem(item) {
     try {
       const entry = await getGenericPassword({
-        service: SERVICES[item],
+        service: SERVICE_NAME_BY_ITEM[item],
         authenticationPrompt: { title: i18n.t('lock:prompts.unlock'), cancel: i18n.t('cancel') },
       });
       return entry ? entry.password : null;
@@ -58,17 +58,17 @@ export const systemKeychain: Keychain = {
   },
   async writeItem(item, value) {
     const result = await setGenericPassword('github', value, {
-      service: SERVICES[item],
+      service: SERVICE_NAME_BY_ITEM[item],
       ...getAccessOptions(item),
     }).catch((error: unknown) => {
       throw normalizeError(item, error);
     });
     if (!result) {
-      throw new Error(`setGenericPassword failed for service=${SERVICES[item]}.`);
+      throw new Error(`setGenericPassword failed for service=${SERVICE_NAME_BY_ITEM[item]}.`);
     }
   },
   async deleteItem(item) {
-    await resetGenericPassword({ service: SERVICES[item] });
+    await resetGenericPassword({ service: SERVICE_NAME_BY_ITEM[item] });
   },
 };
 

@@ -19,7 +19,7 @@ export async function sendMutation(
   try {
     await client.sendRequest(requests[kind]);
   } catch (error) {
-    // A thread that no longer exists is as read and as done as it can be.
+    // A deleted thread needs no read or archive, so its 404 counts as success.
     const isSatisfied = isFailure(error, 'notFound') && (kind === 'read' || kind === 'archive');
     if (!isSatisfied) {
       throw error;

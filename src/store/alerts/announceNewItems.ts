@@ -19,8 +19,8 @@ export function announceNewItems(): AppThunk {
     const { settings, sync } = getState();
     const notifications = selectNotifications(getState());
     const backlogUntil = sync.backlogUntil ?? Infinity;
-    const alerts = await takeNewAlerts(session.context, notifications);
-    const requests = await takeNewRequests(session.context, notifications, backlogUntil);
+    const alerts = await recordNewAlerts(session.context, notifications);
+    const requests = await recordNewRequests(session.context, notifications, backlogUntil);
     if (session.context.signal.aborted) {
       return;
     }
@@ -46,7 +46,7 @@ export function announceNewItems(): AppThunk {
       dispatch(alertsRaised(alerts.map(({ id }) => id)));
     }
     if (alerts.length > 0 && isActive) {
-      // The banner gives the prompt its context. The sync does not wait for the answer.
+      // The permission prompt appears over the alert banner, and must not block the sync.
       void alertNotifier.requestPermission().then(showNotifications, showNotifications);
     } else {
       await showNotifications();
@@ -54,7 +54,8 @@ export function announceNewItems(): AppThunk {
   };
 }
 
-async function takeNewAlerts(
+/** Stores each new alert as raised, ends its mute and snooze, and resolves with those alerts. */
+async function recordNewAlerts(
   context: SyncContext,
   notifications: Notification[],
 ): Promise<Notification[]> {
@@ -71,7 +72,8 @@ async function takeNewAlerts(
   return alerts;
 }
 
-async function takeNewRequests(
+/** Stores each new request as announced, and resolves with those that are unread in Active. */
+async function recordNewRequests(
   context: SyncContext,
   notifications: Notification[],
   backlogUntil: number,

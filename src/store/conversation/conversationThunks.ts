@@ -6,7 +6,7 @@ import {
 } from '../../services/database/conversationRepository';
 import { fetchConversation } from '../../services/github/conversation/fetchConversation';
 import { GitHubError, RateLimitError } from '../../services/github/GitHubError';
-import { describeFailure } from '../../sync/describeFailure';
+import { getFailureSyncState } from '../../sync/getFailureSyncState';
 import { saveSyncState } from '../../sync/saveSyncState';
 import { getRateLimitDelayMs } from '../../sync/syncTiming';
 import type { Conversation, ConversationFailure } from '../../types/conversation';
@@ -50,7 +50,7 @@ export function requestConversation(thread: ListedThread): AppThunk<Promise<Conv
       return { conversation: { ...content, fetchedAt: clock.getTime() }, failure: null };
     } catch (error) {
       if (error instanceof RateLimitError) {
-        await saveSyncState(context, describeFailure(error, clock.getTime())).catch(
+        await saveSyncState(context, getFailureSyncState(error, clock.getTime())).catch(
           listener.onStorageFailed,
         );
       }

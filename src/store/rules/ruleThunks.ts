@@ -14,7 +14,7 @@ export function saveRule(ruleId: string, draft: RuleDraft): RuleThunk {
   return async (dispatch, _getState, { services }) => {
     const isSaved = await dispatch(changeRules(rules => upsertRule(rules, ruleId, draft)));
     if (isSaved && draft.action === 'alert') {
-      // The rule pins its items whatever the answer is, so the save does not wait for it.
+      // An alert rule also applies without the permission, so the prompt is not awaited.
       services.alertNotifier.requestPermission().catch(() => undefined);
     }
     return isSaved;

@@ -16,7 +16,7 @@ export function connectAccount(account: Account, credentials: Credentials): AppT
     const isReconnect = getState().session.account?.id === account.id;
     dispatch(stopSession());
     try {
-      // In this order, a token is never stored beside another account's queue.
+      // In this order, a token is never stored while another account's queue exists.
       await tokenStore.deleteCredentials();
       await dispatch(storeAccount(account));
       await tokenStore.writeCredentials(credentials);

@@ -7,7 +7,7 @@ import { stopSession } from './startSession';
 /** Deletes all data and returns to Welcome. It neither rejects nor waits for the network. */
 export function disconnectAccount(): AppThunk {
   return (dispatch, _getState, runtime) => {
-    // The wipe decides the state of this process, so `launchApp` has only to wait for it.
+    // A later `launchApp` returns this promise, so it cannot open storage during the wipe.
     runtime.launch = dispatch(revokeAndWipe());
     return runtime.launch;
   };

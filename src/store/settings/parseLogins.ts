@@ -1,7 +1,7 @@
 import { compact, uniq } from 'es-toolkit';
 
 /** The login of a managed enterprise account contains an underscore. */
-const LOGIN = /^[a-z\d][a-z\d_-]{0,38}(\[bot\])?$/i;
+const LOGIN_PATTERN = /^[a-z\d][a-z\d_-]{0,38}(\[bot\])?$/i;
 
 const SEPARATORS = /[\s,;，、]+/;
 const INVISIBLE_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2060]/g;
@@ -27,7 +27,9 @@ export function parseLogins(text: string): ParsedLogins {
       .map(entry => entry.replace(LEADING_PUNCTUATION, '').replace(TRAILING_PUNCTUATION, '')),
   );
   return {
-    logins: uniq(entries.filter(entry => LOGIN.test(entry)).map(entry => entry.toLowerCase())),
-    invalidEntries: entries.filter(entry => !LOGIN.test(entry)),
+    logins: uniq(
+      entries.filter(entry => LOGIN_PATTERN.test(entry)).map(entry => entry.toLowerCase()),
+    ),
+    invalidEntries: entries.filter(entry => !LOGIN_PATTERN.test(entry)),
   };
 }

@@ -8,10 +8,11 @@ export const MAX_LOGIN_COUNT = 200;
 const MAX_TEXT_LENGTH = 10_000;
 const MAX_QUOTED_LENGTH = 50;
 
-type Validation = { isValid: true; newLogins: string[] } | { isValid: false; errorMessage: string };
+type ValidationResult =
+  { isValid: true; newLogins: string[] } | { isValid: false; errorMessage: string };
 
 /** Returns the logins in `text` that `listedLogins` lacks, or the reason that none can be added. */
-export function validateNewLogins(text: string, listedLogins: string[]): Validation {
+export function validateNewLogins(text: string, listedLogins: string[]): ValidationResult {
   const t = i18n.getFixedT(null, 'settings', 'actorList.errors');
   if (text.length > MAX_TEXT_LENGTH) {
     return { isValid: false, errorMessage: t('textTooLong', { limit: MAX_TEXT_LENGTH }) };

@@ -9,7 +9,7 @@ import { isFailure } from '../../services/github/GitHubError';
 import { sendMutation } from '../../services/github/sendMutation';
 import type { SyncState } from '../../types/sync';
 import type { Mutation } from '../../types/toggle';
-import { describeFailure } from '../describeFailure';
+import { getFailureSyncState } from '../getFailureSyncState';
 import { saveSyncState } from '../saveSyncState';
 import { SessionTimer } from '../SessionTimer';
 import type { SyncContext } from '../SyncContext';
@@ -134,7 +134,7 @@ export class MutationSender {
       await settleMutation(this.context, mutation, 'refused');
       return 0;
     }
-    await saveSyncState(this.context, describeFailure(error, this.context.clock.getTime()));
+    await saveSyncState(this.context, getFailureSyncState(error, this.context.clock.getTime()));
     return this.startBackoff();
   }
 

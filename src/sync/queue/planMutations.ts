@@ -43,7 +43,7 @@ export function planMutations(
     if (queuedArchive) {
       plan.canceledMutations.push(queuedArchive);
     }
-    // New activity restores a thread whose archive had completed, but one in flight can land after it.
+    // New activity clears "done" on GitHub, but an archive in flight can set it again afterwards.
     const mayBeDoneRemotely = queuedArchive ? queuedArchive.isAttempted : !isNewActivity;
     plan.thread = { ...current, ignoresRemoteDone: current.ignoresRemoteDone || mayBeDoneRemotely };
   }

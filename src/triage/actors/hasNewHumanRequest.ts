@@ -17,11 +17,11 @@ export function hasNewHumanRequest(
     return hasNewRequestReason(previous, current);
   }
   const knownUntil = previous.details?.pendingRequests[0]?.createdAt ?? 0;
-  const isSilenced = current.manualMuted === true && !current.unreadRemote;
+  const isMutedAndRead = current.manualMuted === true && !current.unreadRemote;
   return resolveActor(current, actorLists).pendingHumanRequests.some(
     request =>
       request.createdAt > knownUntil &&
-      (!isSilenced || DIRECT_REQUEST_KINDS.includes(request.kind)),
+      (!isMutedAndRead || DIRECT_REQUEST_KINDS.includes(request.kind)),
   );
 }
 

@@ -39,7 +39,7 @@ export function resolveActor(thread: Thread, actorLists: ActorLists): ActorResol
     return createResolution(pendingHumanRequest, 'humanRequest');
   }
 
-  // A coverage or deploy bot must not take over a subject that other automation opened.
+  // A coverage or deploy bot must not become the actor of a subject that other automation opened.
   const isOpenedByHuman = getKind(details.creation) === 'human';
   const latestPost = details.latestPosts.find(
     post =>

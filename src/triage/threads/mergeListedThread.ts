@@ -28,7 +28,7 @@ export function mergeListedThread(stored: Thread, listed: ListedThread): Thread 
   if (listed.updatedAt < stored.updatedAt) {
     return stored;
   }
-  // Once GitHub confirms a read, it decides again, so "Mark as unread" on the web is adopted.
+  // A confirmed read clears `manualRead`, so a later "Mark as unread" on the web takes effect.
   const isReadConfirmed = stored.manualRead === true && !listed.unreadRemote;
   const merged: Thread = {
     ...stored,

@@ -30,7 +30,8 @@ export function summarizeSubject(
 
 /** True when `snapshot` omits posts that can hold a request and that no earlier enrichment covered. */
 export function isMissingNewPosts(thread: Thread, snapshot: SubjectSnapshot): boolean {
-  // A read ends only a gap that even the larger query left. Otherwise it would change the lane.
+  // `lastReadAt` counts only when an earlier enrichment was incomplete. Otherwise a read on GitHub
+  // would skip the extended query, and a request in the omitted posts would be lost.
   const hasEarlierGap = thread.details?.completeUntil === null;
   const coveredUntil = hasEarlierGap ? thread.lastReadAt : thread.details?.completeUntil;
   const knownUntil = Math.max(thread.initiallyReadUntil, coveredUntil ?? 0);

@@ -26,7 +26,7 @@ export class SessionCredentials {
     return isRefreshDue ? this.replaceAccessToken(accessToken) : accessToken;
   }
 
-  /** Resolves with the successor of `staleToken`. When it can have none, the session expires. */
+  /** Resolves with the token that replaces `staleToken`. Without one, the session expires. */
   replaceAccessToken(staleToken: string): Promise<string> {
     return this.mutex.runExclusive(async () => {
       const { accessToken, refreshToken } = await this.readCredentials();
@@ -71,7 +71,7 @@ export class SessionCredentials {
     }
     const fields = { grant_type: 'refresh_token', refresh_token: refreshToken };
     const body = await exchangeGrant(this.services, fields, this.signal).catch((error: unknown) => {
-      // The caller's own request got no verdict, so a queued mutation must not be reverted.
+      // GitHub did not refuse the caller's request, so a queued mutation must not be reverted.
       throw isFailure(error, 'server', 'forbidden', 'notFound', 'rejected')
         ? new GitHubError('network', 'The token endpoint responded with an HTTP error.')
         : error;

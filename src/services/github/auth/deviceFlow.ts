@@ -110,7 +110,7 @@ async function requestCredentials(
   }
 }
 
-/** The device code is spent once it is approved, so a lost response must not discard its token. */
+/** Retries after a network or server failure, because a device code yields its token only once. */
 export async function pollForAccount(
   services: Services,
   { accessToken }: Credentials,

@@ -27,7 +27,7 @@ const COMMON_FRAGMENTS = {
 };
 
 // Team fields are omitted: without the read:org scope they fail the whole query.
-function buildPullRequestFragment(window: PostWindow): string {
+function buildPullRequestFragment(postWindow: PostWindow): string {
   return `fragment PullRequestFields on PullRequest {
     ...PostFields url state isDraft headRefName
     statusCheckRollup { state }
@@ -42,18 +42,18 @@ function buildPullRequestFragment(window: PostWindow): string {
         ... on AssignedEvent { createdAt actor { ...ActorFields } assignee { ... on User { isViewer } } }
       }
     }
-    comments(last: ${window.commentCount}) { totalCount nodes { ...PostFields } }
-    reviews(last: ${window.parentPostCount}, states: [COMMENTED, APPROVED, CHANGES_REQUESTED, DISMISSED]) {
+    comments(last: ${postWindow.commentCount}) { totalCount nodes { ...PostFields } }
+    reviews(last: ${postWindow.parentPostCount}, states: [COMMENTED, APPROVED, CHANGES_REQUESTED, DISMISSED]) {
       totalCount
       nodes {
         author { ...ActorFields } submittedAt body state
-        comments(last: ${window.nestedPostCount}) { totalCount nodes { body } }
+        comments(last: ${postWindow.nestedPostCount}) { totalCount nodes { body } }
       }
     }
   }`;
 }
 
-function buildIssueFragment(window: PostWindow): string {
+function buildIssueFragment(postWindow: PostWindow): string {
   return `fragment IssueFields on Issue {
     ...PostFields url closed
     timelineItems(last: 10, itemTypes: [ASSIGNED_EVENT]) {
@@ -62,16 +62,16 @@ function buildIssueFragment(window: PostWindow): string {
         ... on AssignedEvent { createdAt actor { ...ActorFields } assignee { ... on User { isViewer } } }
       }
     }
-    comments(last: ${window.commentCount}) { totalCount nodes { ...PostFields } }
+    comments(last: ${postWindow.commentCount}) { totalCount nodes { ...PostFields } }
   }`;
 }
 
-function buildDiscussionFragment(window: PostWindow): string {
+function buildDiscussionFragment(postWindow: PostWindow): string {
   return `fragment DiscussionFields on Discussion {
     ...PostFields url closed
-    comments(last: ${window.parentPostCount}) {
+    comments(last: ${postWindow.parentPostCount}) {
       totalCount
-      nodes { ...PostFields replies(last: ${window.nestedPostCount}) { totalCount nodes { ...PostFields } } }
+      nodes { ...PostFields replies(last: ${postWindow.nestedPostCount}) { totalCount nodes { ...PostFields } } }
     }
   }`;
 }
@@ -107,7 +107,10 @@ export function getThreadAlias(threadIndex: number): string {
 }
 
 /** Each of `threads` must satisfy `canQuerySubject`. Text from GitHub is passed only in variables. */
-export function buildEnrichmentQuery(threads: ListedThread[], window: PostWindow): GraphqlQuery {
+export function buildEnrichmentQuery(
+  threads: ListedThread[],
+  postWindow: PostWindow,
+): GraphqlQuery {
   const variables: GraphqlQuery['variables'] = {};
   // An unused fragment is a validation error, so each is added on first use.
   const fragments = new Set([COMMON_FRAGMENTS.actor]);
@@ -120,7 +123,7 @@ export function buildEnrichmentQuery(threads: ListedThread[], window: PostWindow
     if (isNumberedSubjectType(subjectType)) {
       const { field, buildFragment } = NUMBERED_SUBJECTS[subjectType];
       variables[`number${index}`] = subjectNumber;
-      fragments.add(COMMON_FRAGMENTS.post).add(buildFragment(window));
+      fragments.add(COMMON_FRAGMENTS.post).add(buildFragment(postWindow));
       subjectSelection = `${field}(number: $number${index}) { ...${subjectType}Fields }`;
     }
     return `${getThreadAlias(index)}: repository(owner: $owner${index}, name: $name${index}) { subject: ${subjectSelection} }`;

@@ -24,18 +24,18 @@ const repositorySchema = v.object({ subject: v.nonNullish(v.unknown()) });
 export async function fetchSubjects(
   client: GitHubClient,
   threads: Thread[],
-  window: PostWindow,
+  postWindow: PostWindow,
   splitDepth: number = 0,
 ): Promise<SubjectResult[]> {
   try {
-    const result = await sendGraphqlQuery(client, buildEnrichmentQuery(threads, window));
+    const result = await sendGraphqlQuery(client, buildEnrichmentQuery(threads, postWindow));
     return threads.map((thread, index) => readSubjectResult(result, thread, getThreadAlias(index)));
   } catch (error) {
     if (error instanceof QueryLimitError && threads.length > 1 && splitDepth < MAX_SPLIT_DEPTH) {
       const middleIndex = Math.ceil(threads.length / 2);
       const halves = [threads.slice(0, middleIndex), threads.slice(middleIndex)];
       const results = await Promise.all(
-        halves.map(half => fetchSubjects(client, half, window, splitDepth + 1)),
+        halves.map(half => fetchSubjects(client, half, postWindow, splitDepth + 1)),
       );
       return results.flat();
     }

@@ -2,7 +2,7 @@ import { GitHubError, isFailure, RateLimitError } from '../services/github/GitHu
 import type { SyncState } from '../types/sync';
 
 /** The change of sync state for `error`. Besides GitHub, a sync only uses the database. */
-export function describeFailure(error: unknown, now: number): Partial<SyncState> {
+export function getFailureSyncState(error: unknown, now: number): Partial<SyncState> {
   if (error instanceof RateLimitError) {
     return { lastError: null, rateLimitedUntil: now + error.retryDelayMs };
   }
