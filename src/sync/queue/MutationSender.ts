@@ -75,7 +75,7 @@ export class MutationSender {
 
   /** Resolves with the delay before the next step, or null when only an event can resume the queue. */
   private async processFirstMutation(): Promise<number | null> {
-    const { clock, database, network } = this.context;
+    const { database, network } = this.context;
     await reportReverts(this.context);
     const mutation = await readFirstMutation(database);
     if (!mutation || !network.isOnline()) {
