@@ -62,3 +62,13 @@ export async function waitForFirstSync(page: Page): Promise<void> {
   await page.getByText(/synced just now/).waitFor();
   await getButton(page, 'Back').click();
 }
+
+/** Clicks the top of the backdrop, because the sheet covers its center. */
+export async function closeSheet(page: Page): Promise<void> {
+  await getButton(page, 'Close').click({ position: { x: 10, y: 10 } });
+}
+
+export async function scrollTimeline(page: Page, distance: number): Promise<void> {
+  await page.getByTestId('timeline-list').hover();
+  await page.mouse.wheel(0, distance);
+}

@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import { randomUUID } from 'node:crypto';
 import { FakeGitHub } from '../github/FakeGitHub';
+import { API_REQUEST } from '../github/requestMatchers';
 import type { ControlCommand, ServerStatus } from '../preview/sendControlCommand';
 import { addNewActivity } from '../seed/addNewActivity';
 import { seedInbox } from '../seed/seedInbox';
@@ -37,8 +38,8 @@ export class PreviewGitHub {
       'add-threads': threadCount =>
         new ThreadGenerator(github, github.threads.length).addThreads(threadCount),
       'expire-token': () => github.authorization.revokeAllTokens(),
-      'rate-limit': () => github.traffic.addFault(/ \/api\//, 'rateLimit', 1),
-      'server-error': () => github.traffic.addFault(/ \/api\//, 503, 1),
+      'rate-limit': () => github.traffic.addFault(API_REQUEST, 'rateLimit', 1),
+      'server-error': () => github.traffic.addFault(API_REQUEST, 503, 1),
       'advance-clock': durationMs => (this.clockOffsetMs += durationMs),
       reset: () => this.reset(),
     };

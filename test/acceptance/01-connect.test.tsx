@@ -1,7 +1,8 @@
 import { seedInbox } from '../../dev/seed/seedInbox';
 import { github } from '../support/environment';
-import { answerDeviceCode, getRow, launch, press, selectLane } from '../support/renderedApp';
-import { getRuleNames, PRESET_NAMES } from '../support/ruleScreens';
+import { answerDeviceCode, launch, press } from '../support/renderedApp';
+import { getRow, selectLane } from '../support/renderedInbox';
+import { getRuleNames, PRESET_NAMES } from '../support/renderedRules';
 
 beforeEach(async () => {
   seedInbox(github);

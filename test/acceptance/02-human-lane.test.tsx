@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { users } from '../../dev/github/accounts';
-import { device, github } from '../support/environment';
-import { getRow, launch, launchConnected, perform } from '../support/renderedApp';
+import { github } from '../support/environment';
+import { launch, launchConnected, setOnline } from '../support/renderedApp';
+import { getRow } from '../support/renderedInbox';
 
 test('shows a cached review request from a human in Humans', async () => {
   github.addThread({ title: 'Retry payments' }).requestReview(users.mara);
   await launchConnected();
-  await perform(() => device.isOnline.set(false));
+  await setOnline(false);
 
   await launch();
 

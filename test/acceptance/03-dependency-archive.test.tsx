@@ -1,12 +1,7 @@
 import { bots } from '../../dev/github/accounts';
 import { github } from '../support/environment';
-import {
-  getRow,
-  launchConnected,
-  queryRow,
-  selectFilter,
-  selectLane,
-} from '../support/renderedApp';
+import { launchConnected } from '../support/renderedApp';
+import { getRow, queryRow, selectFilter, selectLane } from '../support/renderedInbox';
 
 const TITLE = 'Bump lodash from 4.17.20 to 4.17.21';
 

@@ -1,6 +1,7 @@
 import { bots } from '../../dev/github/accounts';
 import { github } from '../support/environment';
-import { getRow, launchConnected, selectLane } from '../support/renderedApp';
+import { launchConnected } from '../support/renderedApp';
+import { getRow, selectLane } from '../support/renderedInbox';
 
 const TITLE = 'Bump react from 17.0.2 to 18.2.0';
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { bots } from '../../dev/github/accounts';
 import { github } from '../support/environment';
-import { getRow, launchConnected, selectLane } from '../support/renderedApp';
+import { launchConnected } from '../support/renderedApp';
+import { getRow, selectLane } from '../support/renderedInbox';
 
 const TITLE = '[High] Prototype pollution';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { launch, press } from '../support/renderedApp';
-import { enterText, getRuleNames, openNewRule, PRESET_NAMES } from '../support/ruleScreens';
+import { enterText, launch, press } from '../support/renderedApp';
+import { getRuleNames, openNewRule, PRESET_NAMES } from '../support/renderedRules';
 
 beforeEach(async () => {
   await openNewRule();

@@ -1,5 +1,6 @@
 import { getAcceptedMutations, github } from '../support/environment';
-import { getRow, launchConnected, swipeRight } from '../support/renderedApp';
+import { launchConnected } from '../support/renderedApp';
+import { getRow, swipeRight } from '../support/renderedInbox';
 
 test('toggles read and unread with two right swipes and one remote call', async () => {
   const thread = github.addThread({ title: 'Retry payments' });

@@ -1,12 +1,6 @@
 import { github, MINUTE } from '../support/environment';
-import {
-  advanceClock,
-  getRow,
-  launchConnected,
-  press,
-  queryRow,
-  swipeAndPress,
-} from '../support/renderedApp';
+import { advanceClock, launchConnected, press } from '../support/renderedApp';
+import { getRow, queryRow, swipeAndPress } from '../support/renderedInbox';
 
 test('returns an item to Active as unread 61 minutes after a 1-hour snooze', async () => {
   const thread = github.addThread({ title: 'Retry payments' }).markRead();

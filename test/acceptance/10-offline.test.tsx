@@ -1,25 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import { device, github, MINUTE } from '../support/environment';
-import {
-  advanceClock,
-  getRow,
-  launchConnected,
-  perform,
-  pullToRefresh,
-  selectFilter,
-  swipeAndPress,
-} from '../support/renderedApp';
+import { github, MINUTE } from '../support/environment';
+import { advanceClock, launchConnected, setOnline } from '../support/renderedApp';
+import { getRow, pullToRefresh, selectFilter, swipeAndPress } from '../support/renderedInbox';
 
 test('queues an archive offline and sends it after reconnecting', async () => {
   const thread = github.addThread({ title: 'Retry payments' });
   await launchConnected();
-  await perform(() => device.isOnline.set(false));
+  await setOnline(false);
   await swipeAndPress(thread, 'Archive');
   await advanceClock(MINUTE);
   expect(screen.getByText('1 change waiting')).toBeOnTheScreen();
   expect(thread.done).toBe(false);
 
-  await perform(() => device.isOnline.set(true));
+  await setOnline(true);
 
   expect(thread.done).toBe(true);
   await pullToRefresh();

@@ -1,6 +1,7 @@
 import { device, github } from '../support/environment';
-import { backgroundAndReturn, queryInbox, queryLockScreen } from '../support/privacyActions';
-import { launchConnected, press, queryRow } from '../support/renderedApp';
+import { launchConnected, press } from '../support/renderedApp';
+import { queryInbox, queryRow } from '../support/renderedInbox';
+import { backgroundAndReturn, queryLockScreen } from '../support/renderedLock';
 
 test('failed biometrics keep the inbox hidden after a return from the background', async () => {
   github.addThread({ title: 'Retry payments' });

@@ -1,5 +1,5 @@
 import { device, github } from '../support/environment';
-import { disconnectInSettings, queryWelcome } from '../support/privacyActions';
+import { disconnectInSettings, queryWelcome } from '../support/renderedAccount';
 import { launchConnected } from '../support/renderedApp';
 import { getTableNames } from '../support/storedData';
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { agents, createApp, createUser } from '../../dev/github/accounts';
 import { DEFAULT_ACTOR_LISTS } from '../../src/triage/actors/defaultActorLists';
-import { device, environment, github } from '../support/environment';
-import { launch, launchConnected, perform, press } from '../support/renderedApp';
+import { github, rejectSqlStatements } from '../support/environment';
+import { launch, launchConnected, perform, press, setOnline } from '../support/renderedApp';
 
 async function openList(listName) {
   await press('Settings');
@@ -34,7 +34,7 @@ describe('a cached thread, while offline', () => {
   async function cacheThread(author) {
     github.addThread({ author });
     await launchConnected();
-    await perform(() => device.isOnline.set(false));
+    await setOnline(false);
   }
 
   async function returnToInbox() {
@@ -113,9 +113,7 @@ describe('the editor', () => {
   });
 
   test('reports a failed save and keeps the typed text', async () => {
-    environment.onStatement = () => {
-      throw new Error('SQLITE_FULL');
-    };
+    rejectSqlStatements('SQLITE_FULL');
 
     await addLogins('zeta');
 

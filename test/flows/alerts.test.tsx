@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { bots } from '../../dev/github/accounts';
 import { device, environment, github, MINUTE } from '../support/environment';
-import {
-  advanceClock,
-  launch,
-  launchConnected,
-  perform,
-  press,
-  pullToRefresh,
-} from '../support/renderedApp';
+import { advanceClock, launch, launchConnected, perform, press } from '../support/renderedApp';
+import { pullToRefresh } from '../support/renderedInbox';
 
 function addFinding(title = '[High] Prototype pollution') {
   return github.addThread({ type: 'Issue', title, author: bots.snyk });

@@ -1,4 +1,5 @@
 import { bots, users } from '../../dev/github/accounts';
+import { LIST_REQUEST, MUTATION_REQUEST } from '../../dev/github/requestMatchers';
 import { disconnectAccount } from '../../src/store/session/disconnectAccount';
 import { saveSettings } from '../../src/store/settings/settingsThunks';
 import {
@@ -8,9 +9,7 @@ import {
   environment,
   findRequests,
   github,
-  LIST_REQUEST,
   MINUTE,
-  MUTATION_REQUEST,
 } from '../support/environment';
 import {
   launchConnected,
@@ -20,7 +19,7 @@ import {
   toggle,
   waitForResponses,
 } from '../support/headlessApp';
-import { storeLockedAccount } from '../support/lockState';
+import { storeLockedAccount } from '../support/storeLockedAccount';
 
 function addFinding() {
   return github.addThread({ title: '[High] Prototype pollution', author: bots.snyk });

@@ -1,17 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { bots, users } from '../../dev/github/accounts';
-import { device, environment, github, SECOND } from '../support/environment';
+import { environment, github, SECOND } from '../support/environment';
+import { advanceClock, launchConnected, press, setOnline } from '../support/renderedApp';
 import {
-  advanceClock,
   getRow,
-  launchConnected,
   longPressRow,
-  perform,
-  press,
   pullToRefresh,
   queryRow,
   selectLane,
-} from '../support/renderedApp';
+} from '../support/renderedInbox';
 
 const TITLES = ['First', 'Second', 'Third'];
 
@@ -59,7 +56,7 @@ test('snoozes every selected item', async () => {
 
 test('stores a bulk action in one transaction', async () => {
   const statements = [];
-  await perform(() => device.isOnline.set(false));
+  await setOnline(false);
   environment.onStatement = sql => statements.push(sql);
 
   await press('Archive');

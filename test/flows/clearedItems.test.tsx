@@ -2,14 +2,8 @@ import { bots } from '../../dev/github/accounts';
 import { addDependabotUpdate } from '../../dev/seed/addDependabotUpdate';
 import { CODERABBIT_NITPICK_REVIEW } from '../../dev/seed/botBodies';
 import { getAcceptedMutations, github, MINUTE } from '../support/environment';
-import {
-  advanceClock,
-  getRow,
-  launchConnected,
-  press,
-  selectFilter,
-  selectLane,
-} from '../support/renderedApp';
+import { advanceClock, launchConnected, press } from '../support/renderedApp';
+import { getRow, selectFilter, selectLane } from '../support/renderedInbox';
 
 let update;
 

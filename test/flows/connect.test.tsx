@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { TOKEN_REQUEST } from '../../dev/github/requestMatchers';
 import {
   clearRequests,
   device,
@@ -6,27 +7,22 @@ import {
   github,
   MINUTE,
   SECOND,
-  TOKEN_REQUEST,
 } from '../support/environment';
+import { expireSession } from '../support/renderedAccount';
 import {
   advanceClock,
   answerDeviceCode,
-  getRow,
   launch,
   launchConnected,
   perform,
   press,
-  pullToRefresh,
 } from '../support/renderedApp';
+import { getRow, queryInbox } from '../support/renderedInbox';
 
 async function openConnectScreen() {
   await launch();
   await press('Connect account');
   return github.authorization.deviceCodes.at(-1);
-}
-
-function queryInbox() {
-  return screen.queryByRole('heading', { name: 'Inbox' });
 }
 
 test('says on Welcome that the build has no client ID', async () => {
@@ -139,8 +135,7 @@ test('treats an unavailable keychain as signed out', async () => {
 test('returns to the cached inbox after an expired session is reconnected', async () => {
   github.addThread({ title: 'Cached thread' });
   await launchConnected();
-  github.authorization.revokeAllTokens();
-  await pullToRefresh();
+  await expireSession();
 
   await press('Session expired – reconnect');
   await answerDeviceCode('approved');

@@ -1,14 +1,7 @@
-import {
-  clock,
-  device,
-  findRequests,
-  github,
-  HOUR,
-  SECOND,
-  TOKEN_REQUEST,
-} from '../support/environment';
-import { queryInbox } from '../support/privacyActions';
+import { TOKEN_REQUEST, USER_REQUEST } from '../../dev/github/requestMatchers';
+import { clock, device, findRequests, github, HOUR, SECOND } from '../support/environment';
 import { advanceClock, answerDeviceCode, launch, press } from '../support/renderedApp';
+import { queryInbox } from '../support/renderedInbox';
 
 beforeEach(async () => {
   await launch();
@@ -18,7 +11,7 @@ beforeEach(async () => {
 test.each(['connectionReset', 503])(
   'keeps the granted token when /user fails with %s',
   async fault => {
-    github.traffic.addFault(/^GET \/api\/user$/, fault, 1);
+    github.traffic.addFault(USER_REQUEST, fault, 1);
     await answerDeviceCode('approved');
 
     await advanceClock(5 * SECOND);

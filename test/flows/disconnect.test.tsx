@@ -1,21 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { FAKE_CLIENT_ID } from '../../dev/github/clientId';
 import { device, environment, findRequests, github } from '../support/environment';
-import {
-  connectWithToken,
-  disconnectInSettings,
-  queryInbox,
-  queryWelcome,
-} from '../support/privacyActions';
+import { connectWithToken, disconnectInSettings, queryWelcome } from '../support/renderedAccount';
 import {
   answerDeviceCode,
-  getRow,
   launch,
   launchConnected,
-  perform,
   press,
-  swipeRight,
+  setOnline,
 } from '../support/renderedApp';
+import { getRow, queryInbox, swipeRight } from '../support/renderedInbox';
 import { exportDatabaseBytes, getTableNames } from '../support/storedData';
 
 const TITLE = 'Retry payments';
@@ -38,7 +32,7 @@ test('deletes nothing when the confirmation is canceled', async () => {
 });
 
 test('warns about changes that have not reached GitHub', async () => {
-  await perform(() => device.isOnline.set(false));
+  await setOnline(false);
   await swipeRight(thread);
   await press('Settings');
 
@@ -48,7 +42,7 @@ test('warns about changes that have not reached GitHub', async () => {
 });
 
 test('links to GitHub’s settings after a disconnect without a network', async () => {
-  await perform(() => device.isOnline.set(false));
+  await setOnline(false);
   await disconnectInSettings();
 
   await press(/^Couldn’t revoke/);

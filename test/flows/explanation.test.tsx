@@ -2,14 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { bots, createUser, users } from '../../dev/github/accounts';
 import { addDependabotUpdate } from '../../dev/seed/addDependabotUpdate';
 import { github } from '../support/environment';
-import {
-  getRow,
-  launchConnected,
-  longPressRow,
-  openRow,
-  press,
-  selectLane,
-} from '../support/renderedApp';
+import { launchConnected, press } from '../support/renderedApp';
+import { getRow, longPressRow, openRow, selectLane } from '../support/renderedInbox';
 
 const TITLE = 'Retry payments';
 

@@ -1,23 +1,16 @@
 import { screen } from '@testing-library/react-native';
+import { API_REQUEST } from '../../dev/github/requestMatchers';
 import { MIGRATIONS } from '../../src/services/database/migrations';
 import {
-  API_REQUEST,
   device,
   environment,
   getAcceptedMutations,
   github,
   MINUTE,
+  rejectSqlStatements,
 } from '../support/environment';
-import {
-  advanceClock,
-  getRow,
-  launch,
-  launchConnected,
-  press,
-  pullToRefresh,
-  services,
-  swipeAndPress,
-} from '../support/renderedApp';
+import { advanceClock, launch, launchConnected, press, services } from '../support/renderedApp';
+import { getRow, pullToRefresh, swipeAndPress } from '../support/renderedInbox';
 
 const TITLE = 'Retry payments';
 
@@ -61,9 +54,7 @@ test('reports a full disk during a sync', async () => {
 });
 
 test('recovers the cache after the database could not be opened', async () => {
-  environment.onStatement = () => {
-    throw new Error('SQLITE_CANTOPEN: unable to open database file');
-  };
+  rejectSqlStatements('SQLITE_CANTOPEN');
   await launch();
   expect(screen.getByText('Can’t open your inbox')).toBeOnTheScreen();
   environment.onStatement = null;

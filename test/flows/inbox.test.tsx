@@ -1,25 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { users } from '../../dev/github/accounts';
+import { API_REQUEST, GRAPHQL_REQUEST, LIST_REQUEST } from '../../dev/github/requestMatchers';
 import { storeConnectedAccount } from '../../dev/services/storeConnectedAccount';
-import {
-  API_REQUEST,
-  device,
-  environment,
-  github,
-  GRAPHQL_REQUEST,
-  LIST_REQUEST,
-  MINUTE,
-} from '../support/environment';
-import {
-  advanceClock,
-  getRow,
-  launchConnected,
-  openRow,
-  perform,
-  press,
-  pullToRefresh,
-  renderApp,
-} from '../support/renderedApp';
+import { device, environment, github, MINUTE } from '../support/environment';
+import { expireSession } from '../support/renderedAccount';
+import { advanceClock, launchConnected, press, renderApp, setOnline } from '../support/renderedApp';
+import { getRow, openRow } from '../support/renderedInbox';
 
 test('shows the repository, age, title, actor, reason and snippet of a thread', async () => {
   github
@@ -76,7 +62,7 @@ test('renders the cache at launch before GitHub responds', async () => {
 test('shows the time of the last sync while offline', async () => {
   await launchConnected();
 
-  await perform(() => device.isOnline.set(false));
+  await setOnline(false);
 
   expect(screen.getByText(/^Offline\. Last synced 0?9.41/)).toBeOnTheScreen();
 });
@@ -102,9 +88,8 @@ test('shows the reset time of a rate limit', async () => {
 test('keeps the cache visible after a 401', async () => {
   github.addThread({ title: 'Cached thread' });
   await launchConnected();
-  github.authorization.revokeAllTokens();
 
-  await pullToRefresh();
+  await expireSession();
 
   expect(screen.getByText('Session expired – reconnect')).toBeOnTheScreen();
   expect(getRow('Cached thread')).toBeOnTheScreen();

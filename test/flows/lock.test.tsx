@@ -3,21 +3,29 @@ import { Keyboard } from 'react-native';
 import { getStore } from '../../src/store/createStore';
 import { showToast } from '../../src/store/toast/toastThunks';
 import { clock, device, github, HOUR, MINUTE, SECOND } from '../support/environment';
-import { storeLockedAccount } from '../support/lockState';
+import { storeLockedAccount } from '../support/storeLockedAccount';
 import {
-  backgroundAndReturn,
   confirmDisconnect,
   expireSession,
   getTokenInput,
+  queryWelcome,
+} from '../support/renderedAccount';
+import {
+  advanceClock,
+  launch,
+  perform,
+  press,
+  services,
+  setAppStatus,
+} from '../support/renderedApp';
+import { getRow, queryInbox } from '../support/renderedInbox';
+import {
+  backgroundAndReturn,
   launchAndUnlock,
   lockAndFailPrompt,
-  queryInbox,
   queryLockScreen,
-  queryWelcome,
   retryAndPassPrompt,
-  setAppStatus,
-} from '../support/privacyActions';
-import { advanceClock, getRow, launch, perform, press, services } from '../support/renderedApp';
+} from '../support/renderedLock';
 
 const TITLE = 'Retry payments';
 

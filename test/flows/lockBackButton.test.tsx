@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
-import { launchAndUnlock, lockAndFailPrompt, retryAndPassPrompt } from '../support/privacyActions';
 import { perform, press } from '../support/renderedApp';
+import { launchAndUnlock, lockAndFailPrompt, retryAndPassPrompt } from '../support/renderedLock';
 
 /** Returns a function that presses Android's back button, whose newest handler runs first. */
 function simulateBackButton() {

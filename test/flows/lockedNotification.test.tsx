@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { bots } from '../../dev/github/accounts';
 import { device, github, MINUTE } from '../support/environment';
-import {
-  backgroundAndReturn,
-  launchAndUnlock,
-  retryAndPassPrompt,
-  setAppStatus,
-} from '../support/privacyActions';
-import { advanceClock, launch, perform } from '../support/renderedApp';
+import { advanceClock, launch, perform, setAppStatus } from '../support/renderedApp';
+import { backgroundAndReturn, launchAndUnlock, retryAndPassPrompt } from '../support/renderedLock';
 
 test.each([
   ['a launch', launch],

@@ -1,31 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { users } from '../../dev/github/accounts';
-import {
-  device,
-  findRequests,
-  github,
-  LIST_REQUEST,
-  MINUTE,
-  MUTATION_REQUEST,
-} from '../support/environment';
+import { LIST_REQUEST, MUTATION_REQUEST, USER_REQUEST } from '../../dev/github/requestMatchers';
+import { device, findRequests, github, MINUTE } from '../support/environment';
 import {
   connectWithToken,
   expireSession,
   getTokenInput,
-  launchAndUnlock,
-  queryInbox,
   submitToken,
-} from '../support/privacyActions';
-import {
-  advanceClock,
-  getRow,
-  launch,
-  launchConnected,
-  press,
-  swipeRight,
-} from '../support/renderedApp';
-
-const USER_REQUEST = /^GET \/api\/user$/;
+} from '../support/renderedAccount';
+import { advanceClock, launch, launchConnected, press } from '../support/renderedApp';
+import { getRow, queryInbox, swipeRight } from '../support/renderedInbox';
+import { launchAndUnlock } from '../support/renderedLock';
 
 describe('on the token form', () => {
   beforeEach(async () => {

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { DAY, findRequests, github, LIST_REQUEST, MINUTE } from '../support/environment';
-import { advanceClock, getRow, launchConnected, swipeRight } from '../support/renderedApp';
+import { LIST_REQUEST } from '../../dev/github/requestMatchers';
+import { DAY, findRequests, github, MINUTE } from '../support/environment';
+import { advanceClock, launchConnected } from '../support/renderedApp';
+import { getRow, swipeRight } from '../support/renderedInbox';
 
 /** Two days old, so that a few minutes do not change the age that a row shows. */
 function addOldThreads(threadCount) {

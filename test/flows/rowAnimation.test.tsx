@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { LinearTransition } from 'react-native-reanimated';
 import { github, SECOND } from '../support/environment';
-import { advanceClock, launchConnected, swipeAndPress, swipeLeft } from '../support/renderedApp';
+import { advanceClock, launchConnected } from '../support/renderedApp';
+import { swipeAndPress, swipeLeft } from '../support/renderedInbox';
 
 let thread;
 

@@ -1,15 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { bots, users } from '../../dev/github/accounts';
 import { FIELD_NAMES } from '../../src/rules/fields';
-import { device, environment, github } from '../support/environment';
-import { getRow, press, selectLane } from '../support/renderedApp';
-import {
-  enterText,
-  getRuleNames,
-  openNewRule,
-  openRules,
-  PRESET_NAMES,
-} from '../support/ruleScreens';
+import { device, github, rejectSqlStatements } from '../support/environment';
+import { enterText, press } from '../support/renderedApp';
+import { getRow, selectLane } from '../support/renderedInbox';
+import { getRuleNames, openNewRule, openRules, PRESET_NAMES } from '../support/renderedRules';
 
 const RULE_NAME = 'API repository';
 
@@ -78,9 +73,7 @@ describe('Save', () => {
 
   test('keeps the draft when the rule cannot be stored', async () => {
     await fillNewRule();
-    environment.onStatement = () => {
-      throw new Error('SQLITE_FULL');
-    };
+    rejectSqlStatements('SQLITE_FULL');
 
     await press('Save');
 

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addDependabotUpdate } from '../../dev/seed/addDependabotUpdate';
-import { environment, github } from '../support/environment';
-import { getRow, launch, perform, press, selectLane } from '../support/renderedApp';
+import { environment, github, rejectSqlStatements } from '../support/environment';
+import { launch, perform, press } from '../support/renderedApp';
+import { getRow, selectLane } from '../support/renderedInbox';
 import { PATCH_UPDATE } from '../support/ruleFixtures';
-import { getRuleNames, openRules, PRESET_NAMES } from '../support/ruleScreens';
+import { getRuleNames, openRules, PRESET_NAMES } from '../support/renderedRules';
 
 const [MINOR_UPDATES, TRIVIAL_REVIEWS, HIGH_RISK] = PRESET_NAMES;
 
@@ -92,9 +93,7 @@ test('marks a stored rule that does not parse', async () => {
 
 test('turns a switch back on when the change cannot be stored', async () => {
   await openRules();
-  environment.onStatement = () => {
-    throw new Error('SQLITE_FULL');
-  };
+  rejectSqlStatements('SQLITE_FULL');
 
   await press(MINOR_UPDATES, 'switch');
 

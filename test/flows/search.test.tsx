@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { bots, users } from '../../dev/github/accounts';
-import { device, github } from '../support/environment';
-import { launchConnected, perform, press, queryRow } from '../support/renderedApp';
+import { github } from '../support/environment';
+import { enterText, launchConnected, press, setOnline } from '../support/renderedApp';
+import { queryRow } from '../support/renderedInbox';
 
 const UPLOAD = 'Fix the résumé upload';
 const CACHE = "Don't cache --json output";
@@ -13,7 +14,7 @@ function getVisibleTitles() {
 }
 
 function typeQuery(query) {
-  return perform(() => fireEvent.changeText(screen.getByLabelText('Search notifications'), query));
+  return enterText('Search notifications', query);
 }
 
 beforeEach(async () => {
@@ -23,7 +24,7 @@ beforeEach(async () => {
   github.addThread({ title: MERGED, state: 'merged' }).markRead();
   github.addThread({ title: 'Update the upload action', author: bots.renovate });
   await launchConnected();
-  await perform(() => device.isOnline.set(false));
+  await setOnline(false);
   await press('Search');
 });
 

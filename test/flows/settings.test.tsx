@@ -1,15 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { LIST_REQUEST } from '../../dev/github/requestMatchers';
 import { version } from '../../package.json';
 import { darkPalette, lightPalette } from '../../src/theme';
-import {
-  clearRequests,
-  findRequests,
-  github,
-  HOUR,
-  LIST_REQUEST,
-  MINUTE,
-  SECOND,
-} from '../support/environment';
+import { clearRequests, findRequests, github, HOUR, MINUTE, SECOND } from '../support/environment';
 import { advanceClock, launch, launchConnected, press, services } from '../support/renderedApp';
 
 async function openSettings() {

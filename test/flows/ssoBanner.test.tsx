@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { FAKE_CLIENT_ID } from '../../dev/github/clientId';
 import { device, github } from '../support/environment';
-import { launchConnected, press, pullToRefresh } from '../support/renderedApp';
+import { launchConnected, press } from '../support/renderedApp';
+import { pullToRefresh } from '../support/renderedInbox';
 
 const BANNER_TEXT = 'Some organizations need single sign-on';
 

@@ -1,22 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { device, github, SECOND } from '../support/environment';
-import {
-  advanceClock,
-  launchConnected,
-  longPressRow,
-  openRow,
-  perform,
-  press,
-} from '../support/renderedApp';
+import { advanceClock, enterText, launchConnected, press } from '../support/renderedApp';
+import { longPressRow, openRow } from '../support/renderedInbox';
 
 const TITLE = 'Date picker loses focus';
 
 function getFocusedTexts() {
   return device.focusedElements.map(element => element.props.children);
-}
-
-function typeCondition(text) {
-  return perform(() => fireEvent.changeText(screen.getByLabelText('Condition'), text));
 }
 
 beforeEach(async () => {
@@ -65,9 +54,9 @@ describe('the screen reader', () => {
   test('announces only the error that remains when typing pauses', async () => {
     await press('Rules');
     await press('New rule');
-    await typeCondition('actor');
+    await enterText('Condition', 'actor');
 
-    await typeCondition('actor ==');
+    await enterText('Condition', 'actor ==');
     await advanceClock(SECOND);
 
     expect(device.announcements).toEqual([expect.stringMatching(/^Column 9: /)]);

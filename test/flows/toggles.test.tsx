@@ -1,24 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { MUTATION_REQUEST } from '../../dev/github/requestMatchers';
+import { device, getAcceptedMutations, github, MINUTE } from '../support/environment';
+import { advanceClock, drag, launchConnected, perform, press } from '../support/renderedApp';
 import {
-  device,
-  getAcceptedMutations,
-  github,
-  MINUTE,
-  MUTATION_REQUEST,
-} from '../support/environment';
-import {
-  advanceClock,
-  drag,
   getRow,
-  launchConnected,
-  perform,
-  press,
   queryRow,
   selectFilter,
   swipeAndPress,
   swipeLeft,
   swipeRight,
-} from '../support/renderedApp';
+} from '../support/renderedInbox';
 
 const TITLE = 'Retry payments';
 

@@ -1,4 +1,10 @@
 import { uniq } from 'es-toolkit';
+import {
+  GRAPHQL_REQUEST,
+  LIST_REQUEST,
+  MUTATION_REQUEST,
+  THREAD_REQUEST,
+} from '../../dev/github/requestMatchers';
 import { storeConnectedAccount } from '../../dev/services/storeConnectedAccount';
 import { getAvailableToggles } from '../../src/components/toggles/availableToggles';
 import { createTemplateDraft, TEMPLATE_IDS } from '../../src/rules/templates';
@@ -16,10 +22,10 @@ const HOUR = 3_600_000;
 const MAX_RECOVERY_ROUNDS = 60;
 
 const FAULT_TARGETS = {
-  listing: /^GET \/api\/notifications\?/,
-  thread: /^GET \/api\/notifications\/threads/,
-  graphql: /\/api\/graphql/,
-  mutation: /^(PATCH|PUT|DELETE) /,
+  listing: LIST_REQUEST,
+  thread: THREAD_REQUEST,
+  graphql: GRAPHQL_REQUEST,
+  mutation: MUTATION_REQUEST,
 };
 
 /** Runs the app without React. Each step of a scenario calls the method that its `type` names. */

@@ -1,4 +1,5 @@
 import type { FakeGitHub } from '../../dev/github/FakeGitHub';
+import { MUTATION_REQUEST } from '../../dev/github/requestMatchers';
 import type { FakeClock } from '../../dev/services/FakeClock';
 import type { FakeDevice } from '../../dev/services/FakeDevice';
 import { NodeEnvironment } from '../../dev/services/NodeEnvironment';
@@ -13,14 +14,6 @@ export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
-
-export const API_REQUEST = / \/api\//;
-export const LIST_REQUEST = /^GET \/api\/notifications\?/;
-export const GRAPHQL_REQUEST = /^POST \/api\/graphql/;
-export const TOKEN_REQUEST = /^POST \/login\/oauth\/access_token/;
-export const MUTATION_REQUEST = /^(PATCH|PUT|DELETE) /;
-export const ENRICHMENT_REQUEST = request =>
-  request.body?.query?.includes('EnrichThreads') ?? false;
 
 beforeEach(async () => {
   environment = await NodeEnvironment.create();
@@ -44,4 +37,11 @@ export function getAcceptedMutations() {
 
 export function clearRequests() {
   github.traffic.requests = [];
+}
+
+/** Every later SQL statement of the app fails, until `environment.onStatement` is reset. */
+export function rejectSqlStatements(errorMessage) {
+  environment.onStatement = () => {
+    throw new Error(errorMessage);
+  };
 }

@@ -1,5 +1,6 @@
 import { setImmediate as waitForImmediate } from 'node:timers/promises';
 import { storeConnectedAccount } from '../../dev/services/storeConnectedAccount';
+import { createGitHubClient } from '../../src/services/github/createGitHubClient';
 import { getStore, type AppStore } from '../../src/store/createStore';
 import { launchApp } from '../../src/store/session/launchApp';
 import { defineBackgroundSync } from '../../src/store/sync/defineBackgroundSync';
@@ -92,4 +93,12 @@ export function getNotification(thread) {
 
 export function getNotifications() {
   return selectNotifications(store.getState());
+}
+
+/** The GitHub client of a new process that has no store or session. */
+export function createStandaloneClient() {
+  return createGitHubClient(environment.startProcess(), {
+    signal: new AbortController().signal,
+    onSessionExpired: jest.fn(),
+  });
 }

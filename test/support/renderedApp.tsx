@@ -1,5 +1,4 @@
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
-import { escapeRegExp } from 'es-toolkit';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { setUpTests } from 'react-native-reanimated';
@@ -8,7 +7,7 @@ import { App } from '../../App';
 import { storeConnectedAccount } from '../../dev/services/storeConnectedAccount';
 import { defineBackgroundSync } from '../../src/store/sync/defineBackgroundSync';
 import type { Services } from '../../src/types/services';
-import { clock, environment, github, SECOND } from './environment';
+import { clock, device, environment, github, SECOND } from './environment';
 
 // Drives the rendered app. Each action resolves once the app is idle again.
 
@@ -68,37 +67,6 @@ export function advanceClock(durationMs) {
   return perform(() => clock.advance(durationMs));
 }
 
-export function selectLane(laneName) {
-  return press(new RegExp(`^${laneName}`), 'tab');
-}
-
-export function pullToRefresh() {
-  const { onRefresh } = screen.getByTestId('inbox-list').props.refreshControl.props;
-  return perform(onRefresh);
-}
-
-function getRowName(title) {
-  return new RegExp(`^(Unread, )?${escapeRegExp(title)}, `);
-}
-
-export function queryRow(title) {
-  return screen.queryByLabelText(getRowName(title));
-}
-
-export function getRow(title) {
-  return screen.getByLabelText(getRowName(title));
-}
-
-export function openRow(title) {
-  const row = getRow(title);
-  return perform(() => fireEvent.press(row));
-}
-
-export function longPressRow(title) {
-  const row = getRow(title);
-  return perform(() => fireEvent(row, 'longPress'));
-}
-
 export function drag(gestureTestId, translation) {
   const event = { translationX: 0, translationY: 0, velocityX: 0, velocityY: 0, ...translation };
   return perform(() =>
@@ -111,26 +79,21 @@ export function drag(gestureTestId, translation) {
   );
 }
 
-export function swipeRight(thread) {
-  return drag(`swipe-${thread.id}`, { translationX: 120 });
-}
-
-export function swipeLeft(thread) {
-  return drag(`swipe-${thread.id}`, { translationX: -200 });
-}
-
-export async function swipeAndPress(thread, buttonName) {
-  await swipeLeft(thread);
-  await press(buttonName);
-}
-
-export async function selectFilter(filterName) {
-  await press(/^Filter: /);
-  await press(new RegExp(`^${filterName}`), 'radio');
-}
-
 /** Answers the newest device code as the user would in a browser, and waits for the next poll. */
 export async function answerDeviceCode(status) {
   github.authorization.deviceCodes.at(-1).status = status;
   await advanceClock(5 * SECOND);
+}
+
+export function enterText(label, text) {
+  const input = screen.getByLabelText(label);
+  return perform(() => fireEvent.changeText(input, text));
+}
+
+export function setAppStatus(appStatus) {
+  return perform(() => device.appStatus.set(appStatus));
+}
+
+export function setOnline(isOnline) {
+  return perform(() => device.isOnline.set(isOnline));
 }

@@ -1,8 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { launchConnected, openRow, perform, press } from './renderedApp';
-
-export const CONVERSATION_REQUEST = /^GET \/api\/repos\/.+\/(pulls|issues)\//;
+import { launchConnected, perform, press } from './renderedApp';
+import { openRow } from './renderedInbox';
 
 /** FlashList's Jest setup gives every row this height. */
 const ROW_HEIGHT = 100;

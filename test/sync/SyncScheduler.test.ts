@@ -1,3 +1,4 @@
+import { isEnrichmentRequest, LIST_REQUEST } from '../../dev/github/requestMatchers';
 import {
   RATE_LIMIT_DURATION_SEC,
   RETRY_AFTER_SEC,
@@ -6,11 +7,9 @@ import {
   clearRequests,
   clock,
   device,
-  ENRICHMENT_REQUEST,
   environment,
   findRequests,
   github,
-  LIST_REQUEST,
   MINUTE,
   SECOND,
 } from '../support/environment';
@@ -94,7 +93,7 @@ test('starts no second sync while one is in flight', async () => {
 describe.each([
   ['the primary rate limit', LIST_REQUEST, 'rateLimit', RATE_LIMIT_DURATION_SEC],
   ['a secondary rate limit', LIST_REQUEST, 'secondaryRateLimit', RETRY_AFTER_SEC],
-  ["GraphQL's rate limit", ENRICHMENT_REQUEST, 'rateLimit', RATE_LIMIT_DURATION_SEC],
+  ["GraphQL's rate limit", isEnrichmentRequest, 'rateLimit', RATE_LIMIT_DURATION_SEC],
 ])('after %s', (_name, matcher, fault, pauseSec) => {
   let thread;
 

@@ -1,5 +1,6 @@
 import { bots, users } from '../../dev/github/accounts';
-import { clearRequests, ENRICHMENT_REQUEST, findRequests, github } from '../support/environment';
+import { isEnrichmentRequest } from '../../dev/github/requestMatchers';
+import { clearRequests, findRequests, github } from '../support/environment';
 import {
   getNotification,
   getNotifications,
@@ -64,7 +65,7 @@ describe('after a failed enrichment', () => {
 
   beforeEach(async () => {
     thread = github.addThread({ author: bots.renovate });
-    github.traffic.addFault(ENRICHMENT_REQUEST, 500, 1);
+    github.traffic.addFault(isEnrichmentRequest, 500, 1);
     await launchConnected();
   });
 
@@ -89,5 +90,5 @@ test.each([
 
   await runSync();
 
-  expect(findRequests(ENRICHMENT_REQUEST)).toHaveLength(expectedCount);
+  expect(findRequests(isEnrichmentRequest)).toHaveLength(expectedCount);
 });

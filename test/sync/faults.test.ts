@@ -1,16 +1,11 @@
 import { range } from 'es-toolkit';
 import { users } from '../../dev/github/accounts';
 import {
-  clearRequests,
-  clock,
-  ENRICHMENT_REQUEST,
-  findRequests,
-  github,
-  HOUR,
+  isEnrichmentRequest,
   LIST_REQUEST,
-  MINUTE,
   MUTATION_REQUEST,
-} from '../support/environment';
+} from '../../dev/github/requestMatchers';
+import { clearRequests, clock, findRequests, github, HOUR, MINUTE } from '../support/environment';
 import {
   advanceClock,
   advanceSeconds,
@@ -36,7 +31,7 @@ test.each([504, 'queryAborted'])(
   async fault => {
     range(20).forEach(() => github.addThread());
     github.traffic.addFault(
-      request => ENRICHMENT_REQUEST(request) && 'number5' in request.body.variables,
+      request => isEnrichmentRequest(request) && 'number5' in request.body.variables,
       fault,
     );
 

@@ -1,13 +1,12 @@
 import { users } from '../../dev/github/accounts';
+import { API_REQUEST, MUTATION_REQUEST } from '../../dev/github/requestMatchers';
 import {
-  API_REQUEST,
   device,
   environment,
   findRequests,
   getAcceptedMutations,
   github,
   MINUTE,
-  MUTATION_REQUEST,
 } from '../support/environment';
 import {
   advanceClock,

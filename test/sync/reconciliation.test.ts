@@ -1,14 +1,6 @@
 import { bots, users } from '../../dev/github/accounts';
-import {
-  clock,
-  device,
-  environment,
-  github,
-  HOUR,
-  LIST_REQUEST,
-  MINUTE,
-  MUTATION_REQUEST,
-} from '../support/environment';
+import { LIST_REQUEST, MUTATION_REQUEST } from '../../dev/github/requestMatchers';
+import { clock, device, environment, github, HOUR, MINUTE } from '../support/environment';
 import {
   advanceClock,
   advanceSeconds,

@@ -1,16 +1,9 @@
 import { range } from 'es-toolkit';
 import { users } from '../../dev/github/accounts';
+import { isEnrichmentRequest, LIST_REQUEST } from '../../dev/github/requestMatchers';
 import { ThreadGenerator } from '../../dev/seed/ThreadGenerator';
 import { storeConnectedAccount } from '../../dev/services/storeConnectedAccount';
-import {
-  clearRequests,
-  DAY,
-  ENRICHMENT_REQUEST,
-  environment,
-  findRequests,
-  github,
-  LIST_REQUEST,
-} from '../support/environment';
+import { clearRequests, DAY, environment, findRequests, github } from '../support/environment';
 import {
   advanceClock,
   getNotification,
@@ -131,7 +124,7 @@ describe.each([false, true])(
 
       await waitForPoll();
 
-      expect(findRequests(ENRICHMENT_REQUEST).map(request => request.body.variables)).toEqual([
+      expect(findRequests(isEnrichmentRequest).map(request => request.body.variables)).toEqual([
         { owner0: 'acme', name0: 'api', number0: changedThread.subject.number },
       ]);
     });

@@ -1,18 +1,11 @@
 import { agents, bots, users } from '../../dev/github/accounts';
+import { addBotComments } from '../support/addBotComments';
 import { github } from '../support/environment';
 import { getNotification, launchConnected, refresh, waitForPoll } from '../support/headlessApp';
 
 const { viewer, mara, tomas } = users;
 
-const SEARCH_REQUEST = request => request.body?.query?.includes('ListReviewRequests') ?? false;
-
-function addBotComments(thread, commentCount = 3) {
-  const commenters = [bots.codecov, bots.vercel, bots.coderabbit];
-  for (let index = 0; index < commentCount; index++) {
-    thread.addComment(commenters[index % commenters.length]);
-  }
-  return thread;
-}
+const isSearchRequest = request => request.body?.query?.includes('ListReviewRequests') ?? false;
 
 describe('a pending human request', () => {
   test.each([
@@ -124,7 +117,7 @@ describe('a pending human request', () => {
 
     test('is kept when the search fails', async () => {
       await launchConnected();
-      github.traffic.addFault(SEARCH_REQUEST, 500);
+      github.traffic.addFault(isSearchRequest, 500);
 
       addBotComments(thread);
       await refresh();
@@ -133,7 +126,7 @@ describe('a pending human request', () => {
     });
 
     test('is found by the poll after a failed search', async () => {
-      github.traffic.addFault(SEARCH_REQUEST, 500, 1);
+      github.traffic.addFault(isSearchRequest, 500, 1);
       await launchConnected();
 
       await waitForPoll();

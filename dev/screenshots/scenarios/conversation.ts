@@ -1,11 +1,17 @@
 import type { Page } from 'playwright-core';
-import { clickControl, connectAccount, getButton, selectLane } from '../../browser/previewActions';
+import {
+  clickControl,
+  connectAccount,
+  getButton,
+  scrollTimeline,
+  selectLane,
+} from '../../browser/previewActions';
 import { bots, createUser, users } from '../../github/accounts';
+import { CONVERSATION_REQUEST } from '../../github/requestMatchers';
 import { CODERABBIT_ACTIONABLE_REVIEW, createDependabotBody } from '../../seed/botBodies';
 import type { Scenario } from '../ScreenshotSession';
 
 const SHOWCASE_TITLE = 'Retry card payments';
-const CONVERSATION_REQUEST = /^GET \/api\/repos\/.+\/(pulls|issues)\//;
 
 async function openRow(page: Page, title: string): Promise<void> {
   await page.getByText(title).first().click();
@@ -13,11 +19,6 @@ async function openRow(page: Page, title: string): Promise<void> {
 
 async function waitForText(page: Page, text: string): Promise<void> {
   await page.getByTestId('timeline-list').getByText(text).first().waitFor();
-}
-
-async function scrollTimeline(page: Page, distance: number): Promise<void> {
-  await page.getByTestId('timeline-list').hover();
-  await page.mouse.wheel(0, distance);
 }
 
 export const captureTimeline: Scenario = async ({ page, github, captureState }) => {

@@ -1,4 +1,10 @@
-import { connectAccount, getButton, longPressRow } from '../../browser/previewActions';
+import {
+  closeSheet,
+  connectAccount,
+  getButton,
+  longPressRow,
+  scrollTimeline,
+} from '../../browser/previewActions';
 import { createUser } from '../../github/accounts';
 import type { Scenario } from '../ScreenshotSession';
 
@@ -10,8 +16,6 @@ const REPOSITORY_NAME = 'customeridentityandaccessmanagement'.repeat(3).slice(0,
 export const captureLongNames: Scenario = async ({ page, github, captureState }) => {
   const author = createUser(LOGIN);
   const subject = { repo: `${LOGIN}/${REPOSITORY_NAME}`, title: TITLE, author };
-  const closeSheet = (): Promise<void> =>
-    getButton(page, 'Close').click({ position: { x: 10, y: 10 } });
   github.threads = [];
   github.addThread({ ...subject, type: 'Issue' }).addComment(author, '@sam-dev, is this expected?');
   github
@@ -27,7 +31,7 @@ export const captureLongNames: Scenario = async ({ page, github, captureState })
 
   await page.getByText(TITLE).last().click();
   await captureState('long-names-summary');
-  await closeSheet();
+  await closeSheet(page);
 
   await longPressRow(page, TITLE);
   await getButton(page, 'Why is this here?').click();
@@ -47,7 +51,6 @@ export const captureLongNames: Scenario = async ({ page, github, captureState })
   await page.getByText(TITLE).first().click();
   await page.getByText('No description provided.').waitFor();
   await captureState('long-names-conversation');
-  await page.getByTestId('timeline-list').hover();
-  await page.mouse.wheel(0, 2000);
+  await scrollTimeline(page, 2000);
   await captureState('long-names-timeline');
 };

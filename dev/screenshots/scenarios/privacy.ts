@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core';
-import { clickControl, connectAccount, getButton } from '../../browser/previewActions';
+import { clickControl, closeSheet, connectAccount, getButton } from '../../browser/previewActions';
 import type { BiometricResult } from '../../services/FakeBiometrics';
 import type { Scenario } from '../ScreenshotSession';
 
@@ -49,7 +49,7 @@ export const captureDisconnect: Scenario = async ({ page, captureState }) => {
   await getButton(page, /^Missing notifications/).click();
   await captureState('missing-notifications');
 
-  await getButton(page, 'Close').click({ position: { x: 10, y: 10 } });
+  await closeSheet(page);
   await getButton(page, 'Disconnect and delete data').click();
   await captureState('disconnect-confirmation');
 

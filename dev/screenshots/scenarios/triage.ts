@@ -1,4 +1,10 @@
-import { connectAccount, getButton, longPressRow, selectLane } from '../../browser/previewActions';
+import {
+  closeSheet,
+  connectAccount,
+  getButton,
+  longPressRow,
+  selectLane,
+} from '../../browser/previewActions';
 import type { Scenario } from '../ScreenshotSession';
 
 export const captureSearchAndSelection: Scenario = async ({ page, captureState }) => {
@@ -22,7 +28,7 @@ export const captureSearchAndSelection: Scenario = async ({ page, captureState }
   await getButton(page, 'Why is this here?').click();
   await captureState('explanation-human');
 
-  await getButton(page, 'Close').click({ position: { x: 10, y: 10 } });
+  await closeSheet(page);
   await getButton(page, 'Select all').click();
   await getButton(page, 'Archive').click();
   await captureState('selection-archived');

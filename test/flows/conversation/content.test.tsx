@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { agents, bots, users } from '../../../dev/github/accounts';
 import { device, github } from '../../support/environment';
-import { getRow, press, queryRow } from '../../support/renderedApp';
+import { press } from '../../support/renderedApp';
 import { getTimeline, getTimelineRow, launchAndOpen } from '../../support/renderedConversation';
+import { getRow, queryRow } from '../../support/renderedInbox';
 
 describe('header', () => {
   test("shows the pull request's facts", async () => {

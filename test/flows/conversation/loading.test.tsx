@@ -1,19 +1,20 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { users } from '../../../dev/github/accounts';
-import { API_REQUEST, device, github, GRAPHQL_REQUEST } from '../../support/environment';
+import {
+  API_REQUEST,
+  CONVERSATION_REQUEST,
+  GRAPHQL_REQUEST,
+} from '../../../dev/github/requestMatchers';
+import { device, github } from '../../support/environment';
 import {
   answerDeviceCode,
   launch,
   launchConnected,
-  openRow,
-  perform,
   press,
+  setOnline,
 } from '../../support/renderedApp';
-import {
-  CONVERSATION_REQUEST,
-  getTimeline,
-  refreshConversation,
-} from '../../support/renderedConversation';
+import { getTimeline, refreshConversation } from '../../support/renderedConversation';
+import { openRow } from '../../support/renderedInbox';
 
 const TITLE = 'Retry payments';
 const COMMENT = 'Should this add jitter?';
@@ -80,11 +81,11 @@ describe('without a cached conversation', () => {
   });
 
   test('loads when the device is online again', async () => {
-    await perform(() => device.isOnline.set(false));
+    await setOnline(false);
     await openRow(TITLE);
     expect(getTimeline().getByText('You’re offline')).toBeOnTheScreen();
 
-    await perform(() => device.isOnline.set(true));
+    await setOnline(true);
 
     expect(getTimeline().getByText(COMMENT)).toBeOnTheScreen();
   });
@@ -133,7 +134,7 @@ describe('with a cached conversation', () => {
   });
 
   test('shows it offline after a relaunch', async () => {
-    await perform(() => device.isOnline.set(false));
+    await setOnline(false);
     await launch();
 
     await openRow(TITLE);

@@ -1,12 +1,9 @@
 import { users } from '../../../dev/github/accounts';
 import { github, MINUTE } from '../../support/environment';
-import {
-  launchAndUnlock,
-  lockAndFailPrompt,
-  retryAndPassPrompt,
-} from '../../support/privacyActions';
-import { advanceClock, openRow } from '../../support/renderedApp';
+import { advanceClock } from '../../support/renderedApp';
 import { getTimelineRow } from '../../support/renderedConversation';
+import { openRow } from '../../support/renderedInbox';
+import { launchAndUnlock, lockAndFailPrompt, retryAndPassPrompt } from '../../support/renderedLock';
 
 let thread;
 

@@ -1,12 +1,13 @@
 import { users } from '../../../dev/github/accounts';
-import { device, github, MINUTE } from '../../support/environment';
-import { advanceClock, launch, launchConnected, openRow, perform } from '../../support/renderedApp';
+import { CONVERSATION_REQUEST } from '../../../dev/github/requestMatchers';
+import { github, MINUTE } from '../../support/environment';
+import { advanceClock, launch, launchConnected, setOnline } from '../../support/renderedApp';
 import {
-  CONVERSATION_REQUEST,
   getTimeline,
   getTimelineRow,
   reopenConversation,
 } from '../../support/renderedConversation';
+import { openRow } from '../../support/renderedInbox';
 
 const TITLE = 'Retry payments';
 const SYNC_INTERVAL = 5 * MINUTE;
@@ -47,7 +48,7 @@ test('does not mark a seen comment as new at the next visit', async () => {
 });
 
 test('remembers the seen comments after an offline relaunch', async () => {
-  await perform(() => device.isOnline.set(false));
+  await setOnline(false);
   await launch();
 
   await openRow(TITLE);

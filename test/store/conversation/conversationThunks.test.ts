@@ -1,16 +1,10 @@
 import { range } from 'es-toolkit';
 import { bots, users } from '../../../dev/github/accounts';
+import { API_REQUEST } from '../../../dev/github/requestMatchers';
 import { readAccount, replaceAccount } from '../../../src/services/database/accountRepository';
 import { cacheConversation } from '../../../src/store/conversation/conversationThunks';
 import { stopSession } from '../../../src/store/session/startSession';
-import {
-  API_REQUEST,
-  clearRequests,
-  DAY,
-  environment,
-  findRequests,
-  github,
-} from '../../support/environment';
+import { clearRequests, DAY, environment, findRequests, github } from '../../support/environment';
 import {
   advanceClock,
   launchConnected,

@@ -2,7 +2,7 @@ import { storeConnectedAccount } from '../../../dev/services/storeConnectedAccou
 import { selectIsLocked } from '../../../src/store/lock/lockSlice';
 import { device, environment, github } from '../../support/environment';
 import { relaunch, store } from '../../support/headlessApp';
-import { storeLockedAccount } from '../../support/lockState';
+import { storeLockedAccount } from '../../support/storeLockedAccount';
 
 beforeEach(() => {
   device.appStatus.set('background');

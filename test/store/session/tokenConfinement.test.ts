@@ -1,21 +1,14 @@
 import { inspect } from 'node:util';
 import { createFakeGitHubServer } from '../../../dev/github/createFakeGitHubServer';
 import { FakeGitHub } from '../../../dev/github/FakeGitHub';
+import { API_REQUEST, TOKEN_REQUEST } from '../../../dev/github/requestMatchers';
 import { storeConnectedAccount } from '../../../dev/services/storeConnectedAccount';
-import { createGitHubClient } from '../../../src/services/github/createGitHubClient';
 import { GitHubError } from '../../../src/services/github/GitHubError';
 import { saveSettings } from '../../../src/store/settings/settingsThunks';
-import {
-  API_REQUEST,
-  clock,
-  environment,
-  findRequests,
-  github,
-  HOUR,
-  TOKEN_REQUEST,
-} from '../../support/environment';
+import { clock, environment, findRequests, github, HOUR } from '../../support/environment';
 import {
   advanceClock,
+  createStandaloneClient,
   getNotifications,
   launchConnected,
   refresh,
@@ -52,10 +45,7 @@ test.each(['connectionReset', 'captivePortal', 'rateLimit', 401, 403, 500])(
     await storeConnectedAccount(environment);
     github.traffic.addFault(API_REQUEST, fault);
     github.traffic.addFault(TOKEN_REQUEST, 'connectionReset');
-    const client = createGitHubClient(environment.startProcess(), {
-      signal: new AbortController().signal,
-      onSessionExpired: jest.fn(),
-    });
+    const client = createStandaloneClient();
 
     const error = await client.sendRequest({ url: '/user' }).catch(rejection => rejection);
 

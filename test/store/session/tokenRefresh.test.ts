@@ -1,5 +1,5 @@
+import { LIST_REQUEST, TOKEN_REQUEST } from '../../../dev/github/requestMatchers';
 import { storeConnectedAccount } from '../../../dev/services/storeConnectedAccount';
-import { createGitHubClient } from '../../../src/services/github/createGitHubClient';
 import { unlockApp } from '../../../src/store/lock/unlockApp';
 import { connectAccount } from '../../../src/store/session/connectAccount';
 import { refreshInbox } from '../../../src/store/sync/refreshInbox';
@@ -10,13 +10,12 @@ import {
   findRequests,
   github,
   HOUR,
-  LIST_REQUEST,
   MINUTE,
-  TOKEN_REQUEST,
 } from '../../support/environment';
 import {
   advanceClock,
   advanceSeconds,
+  createStandaloneClient,
   getNotification,
   launchConnected,
   refresh,
@@ -25,9 +24,9 @@ import {
   toggle,
   waitForResponses,
 } from '../../support/headlessApp';
-import { storeLockedAccount } from '../../support/lockState';
+import { storeLockedAccount } from '../../support/storeLockedAccount';
 
-const UNAUTHORIZED_REQUEST = request => request.status === 401;
+const isUnauthorizedRequest = request => request.status === 401;
 
 beforeEach(() => {
   github.options.tokensExpire = true;
@@ -48,23 +47,20 @@ test('refreshes a token before its expiry', async () => {
   await advanceClock(8 * HOUR - MINUTE);
 
   expect(findRequests(TOKEN_REQUEST)).toHaveLength(1);
-  expect(findRequests(UNAUTHORIZED_REQUEST)).toEqual([]);
+  expect(findRequests(isUnauthorizedRequest)).toEqual([]);
   expect(await isStoredTokenValid()).toBe(true);
 });
 
 test('two concurrent 401s cause one refresh', async () => {
   github.authorization.revokeToken(await storeConnectedAccount(environment));
-  const client = createGitHubClient(environment.startProcess(), {
-    signal: new AbortController().signal,
-    onSessionExpired: jest.fn(),
-  });
+  const client = createStandaloneClient();
 
   const responses = await Promise.all([
     client.sendRequest({ url: '/user' }),
     client.sendRequest({ url: '/notifications' }),
   ]);
 
-  expect(findRequests(UNAUTHORIZED_REQUEST)).toHaveLength(2);
+  expect(findRequests(isUnauthorizedRequest)).toHaveLength(2);
   expect(findRequests(TOKEN_REQUEST)).toHaveLength(1);
   expect(responses.map(response => response.status)).toEqual([200, 200]);
 });
@@ -73,9 +69,9 @@ test('a late 401 for an old token does not end a new session', async () => {
   await launchConnected();
   github.authorization.revokeAllTokens();
   clearRequests();
-  const releaseResponses = github.traffic.holdResponses(UNAUTHORIZED_REQUEST);
+  const releaseResponses = github.traffic.holdResponses(isUnauthorizedRequest);
   const sync = store.dispatch(refreshInbox());
-  await waitForResponses(UNAUTHORIZED_REQUEST);
+  await waitForResponses(isUnauthorizedRequest);
   const accessToken = github.authorization.issuePersonalToken();
   await store.dispatch(connectAccount(store.getState().session.account, { accessToken }));
 

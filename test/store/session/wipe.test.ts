@@ -1,14 +1,9 @@
+import { isEnrichmentRequest, LIST_REQUEST } from '../../../dev/github/requestMatchers';
 import { rootReducer } from '../../../src/store/rootReducer';
 import { disconnectAccount } from '../../../src/store/session/disconnectAccount';
 import { saveSettings } from '../../../src/store/settings/settingsThunks';
 import { refreshInbox } from '../../../src/store/sync/refreshInbox';
-import {
-  device,
-  ENRICHMENT_REQUEST,
-  environment,
-  github,
-  LIST_REQUEST,
-} from '../../support/environment';
+import { clearRequests, device, environment, github } from '../../support/environment';
 import {
   launchConnected,
   relaunch,
@@ -101,10 +96,10 @@ test('does not wait for the revocation', async () => {
 
 test.each([
   ['listing', LIST_REQUEST],
-  ['enrichment', ENRICHMENT_REQUEST],
+  ['enrichment', isEnrichmentRequest],
 ])('a late %s response writes nothing', async (_name, matcher) => {
   github.addThread({ title: 'Confidential title' });
-  github.traffic.requests = [];
+  clearRequests();
   const releaseResponses = github.traffic.holdResponses(matcher);
   const sync = store.dispatch(refreshInbox());
   await waitForResponses(matcher);

@@ -2,6 +2,7 @@ import { bots, createUser, users } from '../../../dev/github/accounts';
 import { addDependabotUpdate } from '../../../dev/seed/addDependabotUpdate';
 import { moveRule } from '../../../src/store/rules/ruleThunks';
 import { addLogins } from '../../../src/store/settings/actorListThunks';
+import { addBotComments } from '../../support/addBotComments';
 import { clock, github, HOUR } from '../../support/environment';
 import {
   advanceClock,
@@ -16,13 +17,6 @@ import { PATCH_UPDATE, SECURITY_UPDATE, SNYK_FIX } from '../../support/ruleFixtu
 
 const { tomas } = users;
 const MATCH_ALL = 'repo contains "acme"';
-
-function addComments(thread, commentCount) {
-  for (let index = 0; index < commentCount; index++) {
-    thread.addComment(bots.vercel);
-  }
-  return thread;
-}
 
 test.each([
   'actor == "vercel[bot]"',
@@ -61,7 +55,7 @@ describe.each(['archive', 'collapse', 'mute'])('a rule with the action %s', acti
     ['security', () => addDependabotUpdate(github, SECURITY_UPDATE)],
     ['security', () => github.addThread({ type: 'RepositoryVulnerabilityAlert' })],
     ['unknownActivity', () => github.addThread({ access: 'forbidden' })],
-    ['unknownActivity', () => addComments(github.addThread(), 101)],
+    ['unknownActivity', () => addBotComments(github.addThread(), 101)],
   ])('is skipped with the reason %s', async (expectedReason, addThread) => {
     const thread = addThread();
     await launchConnected();
@@ -104,9 +98,9 @@ describe('a security item', () => {
   });
 
   test("stays one after the scanner's comment leaves the fetched window", async () => {
-    const thread = addComments(github.addThread().addComment(bots.gitguardian), 6);
+    const thread = addBotComments(github.addThread().addComment(bots.gitguardian), 6);
     await launchConnected();
-    addComments(thread, 6);
+    addBotComments(thread, 6);
 
     await refresh();
 

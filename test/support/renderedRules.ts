@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { launchConnected, perform, press } from './renderedApp';
+import { screen } from '@testing-library/react-native';
+import { launchConnected, press } from './renderedApp';
 
 export const PRESET_NAMES = [
   'Minor dependency updates',
@@ -15,11 +15,6 @@ export async function openRules() {
 export async function openNewRule() {
   await openRules();
   await press('New rule');
-}
-
-export function enterText(label, text) {
-  const input = screen.getByLabelText(label);
-  return perform(() => fireEvent.changeText(input, text));
 }
 
 /** The names on the Rules screen, from top to bottom. */
