@@ -10,19 +10,7 @@ import type {
   Reviewer,
   ReviewState,
 } from './model';
-
-const REASON_PRIORITY = [
-  'mention',
-  'team_mention',
-  'assign',
-  'review_requested',
-  'comment',
-  'manual',
-  'author',
-  'state_change',
-  'subscribed',
-];
-const UNMUTING_REASONS = ['mention', 'assign', 'review_requested'];
+import { findMentionReason, hasHigherPriority, UNMUTING_REASONS } from './notificationReasons';
 
 export interface ThreadEnvironment {
   readonly viewer: FakeAccount;
@@ -63,7 +51,7 @@ export class FakeThread {
     this.createdAt = environment.createTimestamp();
     this.updatedAt = this.createdAt;
     this.notifiedAt = this.createdAt;
-    this.updateReason(this.findMentionReason(subject.body ?? ''));
+    this.updateReason(findMentionReason(subject.body ?? '', environment.viewer.login));
   }
 
   get done(): boolean {
@@ -75,7 +63,7 @@ export class FakeThread {
   }
 
   addComment(author: FakeAccount | null, body: string = 'Looks reasonable to me.'): this {
-    const createdAt = this.recordActivity(author, 'comment', this.findMentionReason(body));
+    const createdAt = this.recordPost(author, 'comment', body);
     this.comments.push({ id: this.environment.createId(), author, body, createdAt });
     return this;
   }
@@ -85,7 +73,7 @@ export class FakeThread {
     if (!comment) {
       throw new Error(`Thread id=${this.id} has no comment at commentIndex=${commentIndex}.`);
     }
-    const createdAt = this.recordActivity(author, 'comment', this.findMentionReason(body));
+    const createdAt = this.recordPost(author, 'comment', body);
     comment.replies ??= [];
     comment.replies.push({ id: this.environment.createId(), author, body, createdAt });
     return this;
@@ -96,7 +84,7 @@ export class FakeThread {
     { state = 'COMMENTED', body = '', comments = [] }: ReviewInput,
   ): this {
     const text = [body, ...comments.map(comment => comment.body)].join('\n');
-    const createdAt = this.recordActivity(author, 'review', this.findMentionReason(text));
+    const createdAt = this.recordPost(author, 'review', text);
     this.reviews.push({
       id: this.environment.createId(),
       author,
@@ -168,6 +156,11 @@ export class FakeThread {
     return this.environment.options.doneClearsUnread ? this.markRead() : this;
   }
 
+  private recordPost(author: FakeAccount | null, kind: 'comment' | 'review', text: string): number {
+    const reason = findMentionReason(text, this.environment.viewer.login);
+    return this.recordActivity(author, kind, reason);
+  }
+
   private recordActivity(
     actor: FakeAccount | null,
     kind: FakeThread['latestActivity'],
@@ -195,17 +188,9 @@ export class FakeThread {
     if (reason === null) {
       return;
     }
-    const hasPriority = REASON_PRIORITY.indexOf(reason) < REASON_PRIORITY.indexOf(this.reason);
+    const hasPriority = hasHigherPriority(reason, this.reason);
     if (hasPriority || this.environment.options.reasonPolicy === 'latest') {
       this.reason = reason;
     }
-  }
-
-  private findMentionReason(text: string): string | null {
-    const words = text.toLowerCase().split(/[\s,.:?!]+/);
-    if (words.includes(`@${this.environment.viewer.login}`)) {
-      return 'mention';
-    }
-    return words.some(word => word.startsWith('@acme/')) ? 'team_mention' : null;
   }
 }

@@ -6,14 +6,18 @@ import { getRow, selectLane } from '../support/renderedInbox';
 
 const TITLE = '[High] Prototype pollution';
 
-test('pins a high-severity finding at the top of Bots and shows a banner', async () => {
+beforeEach(async () => {
   github.addThread({ title: TITLE, author: bots.snyk });
   github.addThread({ title: 'Newer bot item', author: bots.renovate });
-
   await launchConnected();
-
   await selectLane('Bots');
+});
+
+test('pins a high-severity finding at the top of Bots', () => {
   expect(screen.getAllByLabelText(/^Unread, /)[0]).toHaveTextContent(TITLE, { exact: false });
   expect(getRow('Newer bot item')).toBeOnTheScreen();
+});
+
+test('shows a banner for the finding', () => {
   expect(screen.getByText('1 new security alert')).toBeOnTheScreen();
 });

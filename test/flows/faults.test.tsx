@@ -41,7 +41,14 @@ test('reverts a toggle with a message when the disk is full', async () => {
 
   expect(screen.getByText(/Couldn’t save that change/)).toBeOnTheScreen();
   expect(getRow(TITLE)).toBeOnTheScreen();
+});
+
+test('sends no mutation for a toggle that could not be stored', async () => {
+  device.isDiskFull = true;
+
+  await swipeAndPress(thread, 'Archive');
   await advanceClock(MINUTE);
+
   expect(getAcceptedMutations()).toEqual([]);
 });
 

@@ -54,15 +54,31 @@ test('drops a table that the migrations do not name, without deleting the file',
   expect(deleteFile).not.toHaveBeenCalled();
 });
 
-test('clears the settings, images, notifications and background task', async () => {
+test('clears the settings', async () => {
+  await disconnect();
+
+  expect(getStoredSettings()).toEqual([]);
+});
+
+test('clears the image cache', async () => {
+  await disconnect();
+
+  expect(device.imageCache.clearCount).toBe(1);
+});
+
+test('removes the delivered notifications', async () => {
   await device.alertNotifier.showNotification({ title: 'Confidential title' });
+
+  await disconnect();
+
+  expect(device.alertNotifier.delivered.get()).toEqual([]);
+});
+
+test('unregisters the background task', async () => {
   await device.backgroundScheduler.registerTask();
 
   await disconnect();
 
-  expect(getStoredSettings()).toEqual([]);
-  expect(device.imageCache.clearCount).toBe(1);
-  expect(device.alertNotifier.delivered.get()).toEqual([]);
   expect(device.backgroundScheduler.isRegistered).toBe(false);
 });
 

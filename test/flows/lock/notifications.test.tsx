@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { bots } from '../../dev/github/accounts';
-import { device, github, MINUTE } from '../support/environment';
-import { advanceClock, launch, perform, setAppStatus } from '../support/renderedApp';
-import { backgroundAndReturn, launchAndUnlock, retryAndPassPrompt } from '../support/renderedLock';
+import { bots } from '../../../dev/github/accounts';
+import { device, github, MINUTE } from '../../support/environment';
+import { advanceClock, launch, perform, setAppStatus } from '../../support/renderedApp';
+import {
+  backgroundAndReturn,
+  launchAndUnlock,
+  retryAndPassPrompt,
+} from '../../support/renderedLock';
 
 test.each([
   ['a launch', launch],

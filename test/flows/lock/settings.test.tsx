@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { device } from '../support/environment';
-import { launchConnected, press, setAppStatus } from '../support/renderedApp';
-import { backgroundAndReturn, launchAndUnlock, queryLockScreen } from '../support/renderedLock';
+import { device } from '../../support/environment';
+import { launchConnected, press, setAppStatus } from '../../support/renderedApp';
+import { backgroundAndReturn, launchAndUnlock, queryLockScreen } from '../../support/renderedLock';
 
 function getLockSwitch() {
   return screen.getByRole('switch', { name: 'Biometric lock' });
