@@ -1,13 +1,13 @@
 import { seedInbox } from '../../dev/seed/seedInbox';
 import { github } from '../support/environment';
-import { answerDeviceCode, launch, press } from '../support/renderedApp';
+import { answerDeviceCode, launchApp, pressControl } from '../support/renderedApp';
 import { getRow, selectLane } from '../support/renderedInbox';
 import { getRuleNames, PRESET_NAMES } from '../support/renderedRules';
 
 beforeEach(async () => {
   seedInbox(github);
-  await launch();
-  await press('Connect account');
+  await launchApp();
+  await pressControl('Connect account');
   await answerDeviceCode('approved');
 });
 
@@ -22,7 +22,7 @@ test.each([
 });
 
 test('lists the three presets under Rules', async () => {
-  await press('Rules');
+  await pressControl('Rules');
 
   expect(getRuleNames()).toEqual(PRESET_NAMES);
 });

@@ -1,6 +1,6 @@
 import { bots } from '../../dev/github/accounts';
 import { github } from '../support/environment';
-import { launchConnected } from '../support/renderedApp';
+import { launchConnectedApp } from '../support/renderedApp';
 import { getRow, queryRow, selectFilter, selectLane } from '../support/renderedInbox';
 
 const TITLE = 'Bump lodash from 4.17.20 to 4.17.21';
@@ -8,7 +8,7 @@ const TITLE = 'Bump lodash from 4.17.20 to 4.17.21';
 test("lists Dependabot's patch update only under Archived, with the rule's chip", async () => {
   github.addThread({ title: TITLE, author: bots.dependabot });
 
-  await launchConnected();
+  await launchConnectedApp();
 
   await selectLane('Bots');
   expect(queryRow(TITLE)).toBeNull();

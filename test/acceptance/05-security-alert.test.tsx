@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { bots } from '../../dev/github/accounts';
 import { github } from '../support/environment';
-import { launchConnected } from '../support/renderedApp';
+import { launchConnectedApp } from '../support/renderedApp';
 import { getRow, selectLane } from '../support/renderedInbox';
 
 const TITLE = '[High] Prototype pollution';
@@ -9,7 +9,7 @@ const TITLE = '[High] Prototype pollution';
 beforeEach(async () => {
   github.addThread({ title: TITLE, author: bots.snyk });
   github.addThread({ title: 'Newer bot item', author: bots.renovate });
-  await launchConnected();
+  await launchConnectedApp();
   await selectLane('Bots');
 });
 

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, launch, press } from '../support/renderedApp';
+import { enterText, launchApp, pressControl } from '../support/renderedApp';
 import { getRuleNames, openNewRule, PRESET_NAMES } from '../support/renderedRules';
 
 beforeEach(async () => {
   await openNewRule();
   await enterText('Name', 'Deploy previews');
   await enterText('Condition', 'actor ==');
-  await press('Save');
+  await pressControl('Save');
 });
 
 test('shows the column of the parse error', () => {
@@ -14,8 +14,8 @@ test('shows the column of the parse error', () => {
 });
 
 test('does not save the rule', async () => {
-  await launch();
-  await press('Rules');
+  await launchApp();
+  await pressControl('Rules');
 
   expect(getRuleNames()).toEqual(PRESET_NAMES);
 });

@@ -1,14 +1,14 @@
 import { getAcceptedMutations, github } from '../support/environment';
-import { launchConnected } from '../support/renderedApp';
-import { getRow, swipeRight } from '../support/renderedInbox';
+import { launchConnectedApp } from '../support/renderedApp';
+import { getRow, swipeRowRight } from '../support/renderedInbox';
 
 test('toggles read and unread with two right swipes and one remote call', async () => {
   const thread = github.addThread({ title: 'Retry payments' });
-  await launchConnected();
+  await launchConnectedApp();
 
-  await swipeRight(thread);
+  await swipeRowRight(thread);
   expect(getRow('Retry payments')).not.toHaveAccessibleName(/^Unread/);
-  await swipeRight(thread);
+  await swipeRowRight(thread);
 
   expect(getRow('Retry payments')).toHaveAccessibleName(/^Unread/);
   expect(getAcceptedMutations()).toEqual([`PATCH ${thread.id}`]);

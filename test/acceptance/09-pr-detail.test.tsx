@@ -1,12 +1,12 @@
 import { bots, users } from '../../dev/github/accounts';
 import { github } from '../support/environment';
-import { press } from '../support/renderedApp';
-import { getTimeline, launchAndOpen } from '../support/renderedConversation';
+import { pressControl } from '../support/renderedApp';
+import { getTimeline, launchIntoConversation } from '../support/renderedConversation';
 
 const COLLAPSED_LINE = 'Bot: codecov[bot] – tap to expand';
 
 beforeEach(() =>
-  launchAndOpen(
+  launchIntoConversation(
     github
       .addThread({ body: 'Timeouts now retry **three times**.' })
       .addComment(bots.codecov, 'Coverage is unchanged.')
@@ -24,7 +24,7 @@ test("collapses a bot's comment to one line", () => {
 });
 
 test("expands a bot's comment on a tap", async () => {
-  await press(COLLAPSED_LINE);
+  await pressControl(COLLAPSED_LINE);
 
   expect(getTimeline().getByText('Coverage is unchanged.')).toBeOnTheScreen();
 });

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { github, MINUTE } from '../support/environment';
-import { advanceClock, launchConnected, setOnline } from '../support/renderedApp';
-import { getRow, pullToRefresh, selectFilter, swipeAndPress } from '../support/renderedInbox';
+import { advanceClock, launchConnectedApp, setOnline } from '../support/renderedApp';
+import { getRow, pressSwipeAction, pullToRefresh, selectFilter } from '../support/renderedInbox';
 
 test('queues an archive offline and sends it after reconnecting', async () => {
   const thread = github.addThread({ title: 'Retry payments' });
-  await launchConnected();
+  await launchConnectedApp();
   await setOnline(false);
-  await swipeAndPress(thread, 'Archive');
+  await pressSwipeAction(thread, 'Archive');
   await advanceClock(MINUTE);
   expect(screen.getByText('1 change waiting')).toBeOnTheScreen();
   expect(thread.done).toBe(false);

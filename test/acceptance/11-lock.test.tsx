@@ -1,20 +1,20 @@
 import { device, github } from '../support/environment';
-import { launchConnected, press } from '../support/renderedApp';
+import { launchConnectedApp, pressControl } from '../support/renderedApp';
 import { queryInbox, queryRow } from '../support/renderedInbox';
-import { backgroundAndReturn, queryLockScreen } from '../support/renderedLock';
+import { queryLockScreen, suspendAndResumeApp } from '../support/renderedLock';
 
 test('failed biometrics keep the inbox hidden after a return from the background', async () => {
   github.addThread({ title: 'Retry payments' });
-  await launchConnected();
-  await press('Settings');
-  await press('Biometric lock', 'switch');
-  await press(/^Lock after/);
-  await press('Immediately', 'radio');
-  await press('Back');
+  await launchConnectedApp();
+  await pressControl('Settings');
+  await pressControl('Biometric lock', 'switch');
+  await pressControl(/^Lock after/);
+  await pressControl('Immediately', 'radio');
+  await pressControl('Back');
   expect(queryRow('Retry payments')).toBeVisible();
   device.biometrics.result.set('failure');
 
-  await backgroundAndReturn();
+  await suspendAndResumeApp();
 
   expect(queryLockScreen()).toBeVisible();
   expect(queryInbox()).toBeNull();

@@ -1,11 +1,11 @@
 import { device, github } from '../support/environment';
 import { disconnectInSettings, queryWelcome } from '../support/renderedAccount';
-import { launchConnected } from '../support/renderedApp';
+import { launchConnectedApp } from '../support/renderedApp';
 import { getTableNames } from '../support/storedData';
 
 test('a disconnect shows Welcome, and leaves no token and an empty database', async () => {
   github.addThread();
-  await launchConnected();
+  await launchConnectedApp();
 
   await disconnectInSettings();
 

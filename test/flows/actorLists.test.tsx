@@ -2,11 +2,17 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { agents, createApp, createUser } from '../../dev/github/accounts';
 import { DEFAULT_ACTOR_LISTS } from '../../src/triage/actors/defaultActorLists';
 import { github, rejectSqlStatements } from '../support/environment';
-import { launch, launchConnected, perform, press, setOnline } from '../support/renderedApp';
+import {
+  launchApp,
+  launchConnectedApp,
+  pressControl,
+  runAction,
+  setOnline,
+} from '../support/renderedApp';
 
 async function openList(listName) {
-  await press('Settings');
-  await press(new RegExp(`^${listName}`));
+  await pressControl('Settings');
+  await pressControl(new RegExp(`^${listName}`));
 }
 
 function getInput() {
@@ -15,7 +21,7 @@ function getInput() {
 
 async function addLogins(text) {
   fireEvent.changeText(getInput(), text);
-  await press('Add');
+  await pressControl('Add');
 }
 
 function getListedLogins() {
@@ -27,19 +33,19 @@ function getListedLogins() {
 /** Presses the buttons without waiting for the first removal to be stored. */
 function removeLogins(logins) {
   const buttons = logins.map(login => screen.getByLabelText(`Remove ${login}`));
-  return perform(() => buttons.forEach(button => fireEvent.press(button)));
+  return runAction(() => buttons.forEach(button => fireEvent.press(button)));
 }
 
 describe('a cached thread, while offline', () => {
   async function cacheThread(author) {
     github.addThread({ author });
-    await launchConnected();
+    await launchConnectedApp();
     await setOnline(false);
   }
 
   async function returnToInbox() {
-    await press('Back');
-    await press('Back');
+    await pressControl('Back');
+    await pressControl('Back');
   }
 
   test.each([
@@ -72,7 +78,7 @@ describe('a cached thread, while offline', () => {
 
 describe('the editor', () => {
   beforeEach(async () => {
-    await launchConnected();
+    await launchConnectedApp();
     await openList('AI agents');
   });
 
@@ -92,7 +98,7 @@ describe('the editor', () => {
   test('adds with the return key', async () => {
     fireEvent.changeText(getInput(), 'zeta');
 
-    await perform(() => fireEvent(getInput(), 'submitEditing'));
+    await runAction(() => fireEvent(getInput(), 'submitEditing'));
 
     expect(getListedLogins()).toContain('zeta');
   });
@@ -137,7 +143,7 @@ describe('the editor', () => {
   test('undoes a removal', async () => {
     await removeLogins(['claude[bot]']);
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(getListedLogins()).toEqual(DEFAULT_ACTOR_LISTS.ai);
   });
@@ -145,27 +151,27 @@ describe('the editor', () => {
   test('takes an added login from the other list', async () => {
     await addLogins('bors');
 
-    await press('Back');
-    await press(/^Extra bots/);
+    await pressControl('Back');
+    await pressControl(/^Extra bots/);
     expect(getListedLogins()).toEqual(DEFAULT_ACTOR_LISTS.bot.filter(login => login !== 'bors'));
   });
 
   test('returns a login to the other list on Undo', async () => {
     await addLogins('bors');
 
-    await press('Undo');
+    await pressControl('Undo');
 
-    await press('Back');
-    await press(/^Extra bots/);
+    await pressControl('Back');
+    await pressControl(/^Extra bots/);
     expect(getListedLogins()).toEqual(DEFAULT_ACTOR_LISTS.bot);
   });
 
   test('restores the defaults', async () => {
     await addLogins('zeta');
     await removeLogins(['claude[bot]']);
-    await press('Restore defaults');
+    await pressControl('Restore defaults');
 
-    await press('Restore');
+    await pressControl('Restore');
 
     expect(getListedLogins()).toEqual(DEFAULT_ACTOR_LISTS.ai);
   });
@@ -173,7 +179,7 @@ describe('the editor', () => {
   test('keeps an edit after a relaunch', async () => {
     await addLogins('zeta');
 
-    await launch();
+    await launchApp();
 
     await openList('AI agents');
     expect(getListedLogins()).toContain('zeta');
@@ -181,18 +187,18 @@ describe('the editor', () => {
 
   test('keeps the typed text when leaving is canceled', async () => {
     fireEvent.changeText(getInput(), 'zeta');
-    await press('Back');
+    await pressControl('Back');
 
-    await press('Keep editing');
+    await pressControl('Keep editing');
 
     expect(getInput()).toHaveDisplayValue('zeta');
   });
 
   test('closes when the typed text is discarded', async () => {
     fireEvent.changeText(getInput(), 'zeta');
-    await press('Back');
+    await pressControl('Back');
 
-    await press('Discard');
+    await pressControl('Discard');
 
     expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   });

@@ -1,19 +1,25 @@
 import { screen } from '@testing-library/react-native';
 import { bots } from '../../dev/github/accounts';
 import { device, environment, github, MINUTE } from '../support/environment';
-import { advanceClock, launch, launchConnected, perform, press } from '../support/renderedApp';
+import {
+  advanceClock,
+  launchApp,
+  launchConnectedApp,
+  pressControl,
+  runAction,
+} from '../support/renderedApp';
 import { pullToRefresh } from '../support/renderedInbox';
 
 function addFinding(title = '[High] Prototype pollution') {
   return github.addThread({ type: 'Issue', title, author: bots.snyk });
 }
 
-function getDelivered() {
+function getDeliveredNotifications() {
   return device.alertNotifier.delivered.get();
 }
 
 beforeEach(async () => {
-  await launchConnected();
+  await launchConnectedApp();
   await advanceClock(MINUTE);
 });
 
@@ -21,7 +27,7 @@ test('opens the item from the banner', async () => {
   addFinding();
   await pullToRefresh();
 
-  await press(/^1 new security alert/);
+  await pressControl(/^1 new security alert/);
 
   expect(screen.getByRole('button', { name: 'Read conversation' })).toBeOnTheScreen();
 });
@@ -41,7 +47,7 @@ test('raises one summary notification for several alerts in one sync', async () 
 
   await pullToRefresh();
 
-  expect(getDelivered()).toMatchObject([
+  expect(getDeliveredNotifications()).toMatchObject([
     {
       title: '2 new security alerts',
       body: 'acme/api: [Critical] Remote code execution, and 1 more',
@@ -54,10 +60,10 @@ test('does not raise an alert again after new activity and a relaunch', async ()
   await pullToRefresh();
   thread.pushCommit(bots.snyk);
 
-  await launch();
+  await launchApp();
   await pullToRefresh();
 
-  expect(getDelivered()).toHaveLength(1);
+  expect(getDeliveredNotifications()).toHaveLength(1);
   expect(screen.queryByText('1 new security alert')).toBeNull();
 });
 
@@ -65,7 +71,7 @@ test('opens the item from its notification', async () => {
   addFinding();
   await pullToRefresh();
 
-  await perform(() => device.alertNotifier.pressNotification(getDelivered()[0]));
+  await runAction(() => device.alertNotifier.pressNotification(getDeliveredNotifications()[0]));
 
   expect(screen.getByRole('button', { name: 'Read conversation' })).toBeOnTheScreen();
 });
@@ -75,8 +81,8 @@ test('opens the item from its notification at a cold start', async () => {
   await pullToRefresh();
   environment.terminateProcess();
 
-  device.alertNotifier.pressNotification(getDelivered()[0]);
-  await launch();
+  device.alertNotifier.pressNotification(getDeliveredNotifications()[0]);
+  await launchApp();
 
   expect(screen.getByRole('button', { name: 'Read conversation' })).toBeOnTheScreen();
 });

@@ -12,11 +12,11 @@ import {
   MINUTE,
 } from '../support/environment';
 import {
-  launchConnected,
-  relaunch,
+  launchConnectedApp,
+  relaunchApp,
   startProcess,
   store,
-  toggle,
+  toggleThread,
   waitForResponses,
 } from '../support/headlessApp';
 import { storeLockedAccount } from '../support/storeLockedAccount';
@@ -44,7 +44,7 @@ async function runTaskInNewProcess() {
 }
 
 test('notifies of a new alert once', async () => {
-  await launchConnected();
+  await launchConnectedApp();
   closeApp();
   addFinding();
 
@@ -60,7 +60,7 @@ test.each([
 ])(
   'with notifiesHumanRequests=%s, a new request notifies %j',
   async (notifiesHumanRequests, expectedTitles) => {
-    await launchConnected();
+    await launchConnectedApp();
     await store.dispatch(saveSettings({ notifiesHumanRequests }));
     closeApp();
     const thread = github.addThread().requestReview(users.mara);
@@ -76,7 +76,7 @@ test.each([
 test("never notifies of the first sync's backlog", async () => {
   addFinding();
   github.addThread().requestReview(users.mara);
-  await launchConnected();
+  await launchConnectedApp();
   await store.dispatch(saveSettings({ notifiesHumanRequests: true }));
 
   await runTaskInNewProcess();
@@ -86,7 +86,7 @@ test("never notifies of the first sync's backlog", async () => {
 
 test('ends after one request on 304', async () => {
   github.addThread();
-  await launchConnected();
+  await launchConnectedApp();
 
   await runTaskInNewProcess();
 
@@ -95,7 +95,7 @@ test('ends after one request on 304', async () => {
 
 test('sets the badge to the unread count of Humans', async () => {
   github.addThread();
-  await launchConnected();
+  await launchConnectedApp();
   github.addThread();
   github.addThread({ author: bots.renovate });
 
@@ -105,19 +105,19 @@ test('sets the badge to the unread count of Humans', async () => {
 });
 
 test('ends without a request or a sign-out when the token is unavailable', async () => {
-  await launchConnected();
+  await launchConnectedApp();
   device.keychain.isAvailable = false;
 
   await runTaskInNewProcess();
 
   expect(github.traffic.requests).toEqual([]);
   device.keychain.isAvailable = true;
-  await relaunch();
+  await relaunchApp();
   expect(store.getState().session.status).toBe('active');
 });
 
 test('waits for a foreground sync and does not repeat it', async () => {
-  await launchConnected();
+  await launchConnectedApp();
   clearRequests();
   const releaseResponses = github.traffic.holdResponses(LIST_REQUEST);
   clock.advance(5 * MINUTE);
@@ -134,8 +134,8 @@ test('waits for a foreground sync and does not repeat it', async () => {
 
 test('sends a queued toggle', async () => {
   const thread = github.addThread();
-  await launchConnected();
-  await toggle(thread, 'archive');
+  await launchConnectedApp();
+  await toggleThread(thread, 'archive');
 
   await runTaskInNewProcess();
 
@@ -144,14 +144,14 @@ test('sends a queued toggle', async () => {
 
 test('reports a toggle that GitHub refused in the background at the next launch', async () => {
   const thread = github.addThread({ title: 'Retry payments' });
-  await launchConnected();
-  await toggle(thread, 'archive');
+  await launchConnectedApp();
+  await toggleThread(thread, 'archive');
   github.traffic.addFault(MUTATION_REQUEST, 422);
   await runTaskInNewProcess();
   environment.terminateProcess();
 
   device.appStatus.set('active');
-  await relaunch();
+  await relaunchApp();
 
   expect(store.getState().toast.current.message).toMatch(
     'GitHub couldn’t archive “Retry payments”',
@@ -159,7 +159,7 @@ test('reports a toggle that GitHub refused in the background at the next launch'
 });
 
 test('ends without a prompt when the lock protects the token', async () => {
-  await launchConnected();
+  await launchConnectedApp();
   await storeLockedAccount();
 
   await runTaskInNewProcess();
@@ -169,7 +169,7 @@ test('ends without a prompt when the lock protects the token', async () => {
 });
 
 test('is unregistered by a disconnect', async () => {
-  await launchConnected();
+  await launchConnectedApp();
 
   await store.dispatch(disconnectAccount());
 

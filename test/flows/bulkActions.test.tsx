@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { bots, users } from '../../dev/github/accounts';
 import { environment, github, SECOND } from '../support/environment';
-import { advanceClock, launchConnected, press, setOnline } from '../support/renderedApp';
+import { advanceClock, launchConnectedApp, pressControl, setOnline } from '../support/renderedApp';
 import {
   getRow,
   longPressRow,
@@ -18,9 +18,9 @@ let botThread;
 beforeEach(async () => {
   humanThreads = TITLES.map(title => github.addThread({ title }));
   botThread = github.addThread({ author: bots.renovate });
-  await launchConnected();
+  await launchConnectedApp();
   await longPressRow('First');
-  await press('Select all');
+  await pressControl('Select all');
 });
 
 async function drainQueue() {
@@ -30,7 +30,7 @@ async function drainQueue() {
 }
 
 test('shows the count of selected items', async () => {
-  await press(/Second/, 'checkbox');
+  await pressControl(/Second/, 'checkbox');
 
   expect(screen.getByText('2 selected')).toBeOnTheScreen();
 });
@@ -40,7 +40,7 @@ test.each([
   ['Mute', thread => thread.ignored],
   ['Archive', thread => thread.done],
 ])('sends "%s" to GitHub for the visible list only', async (buttonName, isApplied) => {
-  await press(buttonName);
+  await pressControl(buttonName);
   await drainQueue();
 
   expect(humanThreads.map(isApplied)).toEqual([true, true, true]);
@@ -48,8 +48,8 @@ test.each([
 });
 
 test('snoozes every selected item', async () => {
-  await press('Snooze');
-  await press(/^Tomorrow/);
+  await pressControl('Snooze');
+  await pressControl(/^Tomorrow/);
 
   expect(TITLES.filter(queryRow)).toEqual([]);
 });
@@ -59,15 +59,15 @@ test('stores a bulk action in one transaction', async () => {
   await setOnline(false);
   environment.onStatement = sql => statements.push(sql);
 
-  await press('Archive');
+  await pressControl('Archive');
 
   expect(statements.filter(sql => sql === 'COMMIT')).toHaveLength(1);
 });
 
 test('restores every item with one Undo', async () => {
-  await press('Archive');
+  await pressControl('Archive');
 
-  await press('Undo');
+  await pressControl('Undo');
   await drainQueue();
 
   expect(TITLES.filter(queryRow)).toEqual(TITLES);
@@ -75,7 +75,7 @@ test('restores every item with one Undo', async () => {
 });
 
 test('counts down the changes that GitHub has not received', async () => {
-  await press('Archive');
+  await pressControl('Archive');
 
   await advanceClock(5 * SECOND);
 
@@ -86,7 +86,7 @@ test('leaves out an item that had new activity after it was selected', async () 
   humanThreads[1].addComment(users.tomas, '@sam-dev wait');
   await pullToRefresh();
 
-  await press('Archive');
+  await pressControl('Archive');
 
   expect(TITLES.filter(queryRow)).toEqual(['Second']);
 });

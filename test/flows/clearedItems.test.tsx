@@ -2,7 +2,7 @@ import { bots } from '../../dev/github/accounts';
 import { addDependabotUpdate } from '../../dev/seed/addDependabotUpdate';
 import { CODERABBIT_NITPICK_REVIEW } from '../../dev/seed/botBodies';
 import { getAcceptedMutations, github, MINUTE } from '../support/environment';
-import { advanceClock, launchConnected, press } from '../support/renderedApp';
+import { advanceClock, launchConnectedApp, pressControl } from '../support/renderedApp';
 import { getRow, selectFilter, selectLane } from '../support/renderedInbox';
 
 let update;
@@ -12,11 +12,11 @@ beforeEach(async () => {
   github
     .addThread({ title: 'Log slow queries' })
     .addReview(bots.coderabbit, { body: CODERABBIT_NITPICK_REVIEW });
-  await launchConnected();
+  await launchConnectedApp();
 });
 
 test('opens both archived and collapsed items from the footer', async () => {
-  await press('Rules cleared 2 items');
+  await pressControl('Rules cleared 2 items');
 
   expect(getRow(update.subject.title)).toBeOnTheScreen();
   expect(getRow('Log slow queries')).toBeOnTheScreen();
@@ -32,7 +32,7 @@ test('marks the items that rules archived as done on request', async () => {
   await selectLane('Bots');
   await selectFilter('Archived');
 
-  await press('Mark 1 done on GitHub');
+  await pressControl('Mark 1 done on GitHub');
   await advanceClock(MINUTE);
 
   expect(getAcceptedMutations()).toEqual([`DELETE ${update.id}`]);

@@ -12,23 +12,23 @@ import { expireSession } from '../support/renderedAccount';
 import {
   advanceClock,
   answerDeviceCode,
-  launch,
-  launchConnected,
-  perform,
-  press,
+  launchApp,
+  launchConnectedApp,
+  pressControl,
+  runAction,
 } from '../support/renderedApp';
 import { getRow, queryInbox } from '../support/renderedInbox';
 
 async function openConnectScreen() {
-  await launch();
-  await press('Connect account');
+  await launchApp();
+  await pressControl('Connect account');
   return github.authorization.deviceCodes.at(-1);
 }
 
 test('says on Welcome that the build has no client ID', async () => {
   device.githubConfig.clientId = null;
 
-  await launch();
+  await launchApp();
 
   expect(screen.getByText(/This build has no GitHub client ID/)).toBeOnTheScreen();
 });
@@ -42,7 +42,7 @@ test('requests the notifications and repo scopes', async () => {
 test('copies the code and opens the verification page', async () => {
   const code = await openConnectScreen();
 
-  await press('Copy & open verification page');
+  await pressControl('Copy & open verification page');
 
   expect(device.clipboardText).toBe(code.userCode);
   expect(device.openedUrls).toEqual([`${github.webUrl}/login/device`]);
@@ -81,7 +81,7 @@ test('offers a new code after the expiry', async () => {
   await advanceClock(15 * MINUTE);
   expect(screen.getByText('The code expired')).toBeOnTheScreen();
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByText(github.authorization.deviceCodes[1].userCode)).toBeOnTheScreen();
 });
@@ -104,11 +104,11 @@ test('reports an OAuth app without device flow', async () => {
 
 test('keeps polling after a request fails in the background', async () => {
   await openConnectScreen();
-  await perform(() => device.appStatus.set('background'));
+  await runAction(() => device.appStatus.set('background'));
   github.traffic.addFault(TOKEN_REQUEST, 'connectionReset', 1);
   await answerDeviceCode('approved');
 
-  await perform(() => device.appStatus.set('active'));
+  await runAction(() => device.appStatus.set('active'));
   await advanceClock(5 * SECOND);
 
   expect(queryInbox()).toBeOnTheScreen();
@@ -117,27 +117,27 @@ test('keeps polling after a request fails in the background', async () => {
 test('stops polling when the user goes back', async () => {
   await openConnectScreen();
 
-  await press('Back');
+  await pressControl('Back');
   await advanceClock(MINUTE);
 
   expect(findRequests(TOKEN_REQUEST)).toHaveLength(0);
 });
 
 test('treats an unavailable keychain as signed out', async () => {
-  await launchConnected();
+  await launchConnectedApp();
   device.keychain.isAvailable = false;
 
-  await launch();
+  await launchApp();
 
   expect(screen.getByRole('button', { name: 'Connect account' })).toBeOnTheScreen();
 });
 
 test('returns to the cached inbox after an expired session is reconnected', async () => {
   github.addThread({ title: 'Cached thread' });
-  await launchConnected();
+  await launchConnectedApp();
   await expireSession();
 
-  await press('Session expired – reconnect');
+  await pressControl('Session expired – reconnect');
   await answerDeviceCode('approved');
 
   expect(getRow('Cached thread')).toBeOnTheScreen();

@@ -1,11 +1,11 @@
 import { TOKEN_REQUEST, USER_REQUEST } from '../../dev/github/requestMatchers';
 import { clock, device, findRequests, github, HOUR, SECOND } from '../support/environment';
-import { advanceClock, answerDeviceCode, launch, press } from '../support/renderedApp';
+import { advanceClock, answerDeviceCode, launchApp, pressControl } from '../support/renderedApp';
 import { queryInbox } from '../support/renderedInbox';
 
 beforeEach(async () => {
-  await launch();
-  await press('Connect account');
+  await launchApp();
+  await pressControl('Connect account');
 });
 
 test.each(['connectionReset', 503])(

@@ -4,12 +4,12 @@ import { device, environment, findRequests, github } from '../support/environmen
 import { connectWithToken, disconnectInSettings, queryWelcome } from '../support/renderedAccount';
 import {
   answerDeviceCode,
-  launch,
-  launchConnected,
-  press,
+  launchApp,
+  launchConnectedApp,
+  pressControl,
   setOnline,
 } from '../support/renderedApp';
-import { getRow, queryInbox, swipeRight } from '../support/renderedInbox';
+import { getRow, queryInbox, swipeRowRight } from '../support/renderedInbox';
 import { exportDatabaseBytes, getTableNames } from '../support/storedData';
 
 const TITLE = 'Retry payments';
@@ -18,14 +18,14 @@ let thread;
 
 beforeEach(async () => {
   thread = github.addThread({ title: TITLE });
-  await launchConnected();
+  await launchConnectedApp();
 });
 
 test('deletes nothing when the confirmation is canceled', async () => {
-  await press('Settings');
-  await press('Disconnect and delete data');
+  await pressControl('Settings');
+  await pressControl('Disconnect and delete data');
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(await device.keychain.listItems()).toEqual(['standard']);
   expect(getTableNames()).toContain('notifications');
@@ -33,10 +33,10 @@ test('deletes nothing when the confirmation is canceled', async () => {
 
 test('warns about changes that have not reached GitHub', async () => {
   await setOnline(false);
-  await swipeRight(thread);
-  await press('Settings');
+  await swipeRowRight(thread);
+  await pressControl('Settings');
 
-  await press('Disconnect and delete data');
+  await pressControl('Disconnect and delete data');
 
   expect(screen.getByText(/1 change hasn’t reached GitHub yet/)).toBeOnTheScreen();
 });
@@ -45,7 +45,7 @@ test('links to GitHub’s settings after a disconnect without a network', async 
   await setOnline(false);
   await disconnectInSettings();
 
-  await press(/^Couldn’t revoke/);
+  await pressControl(/^Couldn’t revoke/);
 
   expect(device.openedUrls).toEqual([
     `${github.webUrl}/settings/connections/applications/${FAKE_CLIENT_ID}`,
@@ -54,7 +54,7 @@ test('links to GitHub’s settings after a disconnect without a network', async 
 
 test('connects again without a restart', async () => {
   await disconnectInSettings();
-  await press('Connect account');
+  await pressControl('Connect account');
 
   await answerDeviceCode('approved');
 
@@ -79,7 +79,7 @@ describe('after an incomplete wipe', () => {
   });
 
   test('Retry completes it', async () => {
-    await press(/^Some data couldn’t be deleted/);
+    await pressControl(/^Some data couldn’t be deleted/);
 
     expect(await device.keychain.listItems()).toEqual([]);
     expect(screen.queryByText(/couldn’t/i)).toBeNull();
@@ -88,7 +88,7 @@ describe('after an incomplete wipe', () => {
   test('a relaunch keeps an account that was connected in the meantime', async () => {
     await connectWithToken();
 
-    await launch();
+    await launchApp();
 
     expect(queryInbox()).toBeOnTheScreen();
   });
@@ -104,7 +104,7 @@ describe.each([
 ])('on the recovery screen “$title”', ({ title, sql }) => {
   beforeEach(async () => {
     environment.sqliteDatabase.exec(sql);
-    await launch();
+    await launchApp();
   });
 
   test('nothing is deleted without a confirmation', async () => {
@@ -113,9 +113,9 @@ describe.each([
   });
 
   test('a confirmed deletion returns to Welcome', async () => {
-    await press('Delete data and start over');
+    await pressControl('Delete data and start over');
 
-    await press('Delete everything');
+    await pressControl('Delete everything');
 
     expect(queryWelcome()).toBeOnTheScreen();
     expect(getTableNames()).toEqual([]);

@@ -2,16 +2,16 @@ import { screen } from '@testing-library/react-native';
 import { bots, createUser, users } from '../../dev/github/accounts';
 import { addDependabotUpdate } from '../../dev/seed/addDependabotUpdate';
 import { github } from '../support/environment';
-import { launchConnected, press } from '../support/renderedApp';
+import { launchConnectedApp, pressControl } from '../support/renderedApp';
 import { getRow, longPressRow, openRow, selectLane } from '../support/renderedInbox';
 
 const TITLE = 'Retry payments';
 
 async function openExplanation(title = TITLE, laneName = 'Humans') {
-  await launchConnected();
+  await launchConnectedApp();
   await selectLane(laneName);
   await longPressRow(title);
-  await press('Why is this here?');
+  await pressControl('Why is this here?');
 }
 
 test('explains the actor and the lane of a review request', async () => {
@@ -39,10 +39,10 @@ test('explains why a rule skipped a security fix', async () => {
 
 test.each(['Release', 'PullRequest'])('is reachable from an opened %s', async type => {
   github.addThread({ type, title: TITLE });
-  await launchConnected();
+  await launchConnectedApp();
   await openRow(TITLE);
 
-  await press('Why is this here?');
+  await pressControl('Why is this here?');
 
   expect(screen.getByText('Humans lane')).toBeOnTheScreen();
 });
@@ -54,7 +54,7 @@ test.each([
   github.addThread({ title: TITLE, author: createUser('Acme-Helper') });
   await openExplanation();
 
-  await press(buttonName);
+  await pressControl(buttonName);
 
   await selectLane(laneName);
   expect(getRow(TITLE)).toBeOnTheScreen();
@@ -67,7 +67,7 @@ test("keeps a person's earlier request in Humans when the actor becomes a bot", 
     .addComment(createUser('acme-ci'), '@sam-dev the build failed');
   await openExplanation();
 
-  await press('Treat as bot');
+  await pressControl('Treat as bot');
 
   expect(getRow(TITLE)).toHaveTextContent(/tomas-k · Review requested/);
 });
@@ -76,7 +76,7 @@ test('prefills a rule from the item', async () => {
   github.addThread({ title: TITLE }).addComment(bots.vercel);
   await openExplanation(TITLE, 'Bots');
 
-  await press('Create rule from this');
+  await pressControl('Create rule from this');
 
   expect(
     screen.getByDisplayValue('actor == "vercel[bot]" and repo == "acme/api"'),

@@ -9,8 +9,14 @@ import {
   MINUTE,
   rejectSqlStatements,
 } from '../support/environment';
-import { advanceClock, launch, launchConnected, press, services } from '../support/renderedApp';
-import { getRow, pullToRefresh, swipeAndPress } from '../support/renderedInbox';
+import {
+  advanceClock,
+  launchApp,
+  launchConnectedApp,
+  pressControl,
+  services,
+} from '../support/renderedApp';
+import { getRow, pressSwipeAction, pullToRefresh } from '../support/renderedInbox';
 
 const TITLE = 'Retry payments';
 
@@ -18,7 +24,7 @@ let thread;
 
 beforeEach(async () => {
   thread = github.addThread({ title: TITLE });
-  await launchConnected();
+  await launchConnectedApp();
 });
 
 test.each(['captivePortal', 'truncatedJson', 'timeout'])(
@@ -37,7 +43,7 @@ test.each(['captivePortal', 'truncatedJson', 'timeout'])(
 test('reverts a toggle with a message when the disk is full', async () => {
   device.isDiskFull = true;
 
-  await swipeAndPress(thread, 'Archive');
+  await pressSwipeAction(thread, 'Archive');
 
   expect(screen.getByText(/Couldn’t save that change/)).toBeOnTheScreen();
   expect(getRow(TITLE)).toBeOnTheScreen();
@@ -46,7 +52,7 @@ test('reverts a toggle with a message when the disk is full', async () => {
 test('sends no mutation for a toggle that could not be stored', async () => {
   device.isDiskFull = true;
 
-  await swipeAndPress(thread, 'Archive');
+  await pressSwipeAction(thread, 'Archive');
   await advanceClock(MINUTE);
 
   expect(getAcceptedMutations()).toEqual([]);
@@ -62,11 +68,11 @@ test('reports a full disk during a sync', async () => {
 
 test('recovers the cache after the database could not be opened', async () => {
   rejectSqlStatements('SQLITE_CANTOPEN');
-  await launch();
+  await launchApp();
   expect(screen.getByText('Can’t open your inbox')).toBeOnTheScreen();
   environment.onStatement = null;
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(getRow(TITLE)).toBeOnTheScreen();
 });
@@ -74,7 +80,7 @@ test('recovers the cache after the database could not be opened', async () => {
 test('asks for an update and keeps the data of a newer schema', async () => {
   await environment.connection.execute(`PRAGMA user_version = ${MIGRATIONS.length + 1}`);
 
-  await launch();
+  await launchApp();
 
   expect(screen.getByText('Update Trilane')).toBeOnTheScreen();
   expect(await environment.connection.execute('SELECT id FROM notifications')).toEqual([

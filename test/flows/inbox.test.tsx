@@ -4,14 +4,20 @@ import { API_REQUEST, GRAPHQL_REQUEST, LIST_REQUEST } from '../../dev/github/req
 import { storeConnectedAccount } from '../../dev/services/storeConnectedAccount';
 import { device, environment, github, MINUTE } from '../support/environment';
 import { expireSession } from '../support/renderedAccount';
-import { advanceClock, launchConnected, press, renderApp, setOnline } from '../support/renderedApp';
+import {
+  advanceClock,
+  launchConnectedApp,
+  pressControl,
+  renderApp,
+  setOnline,
+} from '../support/renderedApp';
 import { getRow, openRow } from '../support/renderedInbox';
 
 test('shows the repository, age, title, actor, reason and snippet of a thread', async () => {
   github
     .addThread({ repo: 'acme/web', number: 12, title: 'Fix focus' })
     .addComment(users.tomas, '@sam-dev is this **yours**?');
-  await launchConnected();
+  await launchConnectedApp();
 
   await advanceClock(13 * MINUTE);
 
@@ -24,13 +30,13 @@ test('counts only unread threads in the badge', async () => {
   github.addThread();
   github.addThread().markRead();
 
-  await launchConnected();
+  await launchConnectedApp();
 
   expect(screen.getByRole('tab', { name: 'Humans, 1 unread' })).toBeOnTheScreen();
 });
 
 test('shows the time of the last check in an empty lane', async () => {
-  await launchConnected();
+  await launchConnectedApp();
 
   await advanceClock(3 * MINUTE);
 
@@ -50,7 +56,7 @@ test('shows progress during the first sync', async () => {
 
 test('renders the cache at launch before GitHub responds', async () => {
   github.addThread({ title: 'Cached thread' });
-  await launchConnected();
+  await launchConnectedApp();
   await advanceClock(2 * MINUTE);
   github.traffic.holdResponses(API_REQUEST);
 
@@ -60,7 +66,7 @@ test('renders the cache at launch before GitHub responds', async () => {
 });
 
 test('shows the time of the last sync while offline', async () => {
-  await launchConnected();
+  await launchConnectedApp();
 
   await setOnline(false);
 
@@ -70,9 +76,9 @@ test('shows the time of the last sync while offline', async () => {
 test('recovers from a sync error through Retry', async () => {
   github.addThread({ title: 'Late thread' });
   github.traffic.addFault(LIST_REQUEST, 503, 1);
-  await launchConnected();
+  await launchConnectedApp();
 
-  await press(/GitHub isn’t responding/);
+  await pressControl(/GitHub isn’t responding/);
 
   expect(getRow('Late thread')).toBeOnTheScreen();
 });
@@ -80,14 +86,14 @@ test('recovers from a sync error through Retry', async () => {
 test('shows the reset time of a rate limit', async () => {
   github.traffic.addFault(LIST_REQUEST, 'rateLimit', 1);
 
-  await launchConnected();
+  await launchConnectedApp();
 
   expect(screen.getByText(/Sync resumes at 0?9.51/)).toBeOnTheScreen();
 });
 
 test('keeps the cache visible after a 401', async () => {
   github.addThread({ title: 'Cached thread' });
-  await launchConnected();
+  await launchConnectedApp();
 
   await expireSession();
 
@@ -98,17 +104,17 @@ test('keeps the cache visible after a 401', async () => {
 test('describes an unknown type and reason in plain words', async () => {
   github.addThread({ type: 'Hologram', reason: 'quantum_ping', title: 'Future subject' });
 
-  await launchConnected();
+  await launchConnectedApp();
 
   expect(getRow('Future subject')).toHaveTextContent(/GitHub · New activity/);
 });
 
 test('opens a release in the browser from its summary sheet', async () => {
   github.addThread({ type: 'Release', title: 'v4.2.0' });
-  await launchConnected();
+  await launchConnectedApp();
 
   await openRow('v4.2.0');
-  await press('Open in browser');
+  await pressControl('Open in browser');
 
   expect(device.openedUrls).toEqual([`${github.webUrl}/acme/api/releases/tag/v4.2.0`]);
 });

@@ -8,14 +8,14 @@ import {
   getTokenInput,
   submitToken,
 } from '../support/renderedAccount';
-import { advanceClock, launch, launchConnected, press } from '../support/renderedApp';
-import { getRow, queryInbox, swipeRight } from '../support/renderedInbox';
-import { launchAndUnlock } from '../support/renderedLock';
+import { advanceClock, launchApp, launchConnectedApp, pressControl } from '../support/renderedApp';
+import { getRow, queryInbox, swipeRowRight } from '../support/renderedInbox';
+import { launchAndUnlockApp } from '../support/renderedLock';
 
 describe('on the token form', () => {
   beforeEach(async () => {
-    await launch();
-    await press('Use a personal access token');
+    await launchApp();
+    await pressControl('Use a personal access token');
   });
 
   test.each([
@@ -61,7 +61,7 @@ describe('on the token form', () => {
   });
 
   test('links to GitHub’s token page with the scopes selected', async () => {
-    await press(/^Create a token on GitHub/, 'link');
+    await pressControl(/^Create a token on GitHub/, 'link');
 
     expect(device.openedUrls).toEqual([
       `${github.webUrl}/settings/tokens/new?scopes=notifications,repo&description=Trilane`,
@@ -75,7 +75,7 @@ describe('in a build with no client ID', () => {
   });
 
   test('connects with a token', async () => {
-    await launch();
+    await launchApp();
 
     await connectWithToken();
 
@@ -83,9 +83,9 @@ describe('in a build with no client ID', () => {
   });
 
   test('reconnects an expired session', async () => {
-    await launchConnected();
+    await launchConnectedApp();
     await expireSession();
-    await press('Session expired – reconnect');
+    await pressControl('Session expired – reconnect');
 
     await submitToken(github.authorization.issuePersonalToken());
 
@@ -97,10 +97,10 @@ describe('in a build with no client ID', () => {
 describe('a reconnect as a different account', () => {
   beforeEach(async () => {
     const thread = github.addThread({ title: 'Previous thread' });
-    await launchConnected();
+    await launchConnectedApp();
     await expireSession();
-    await swipeRight(thread);
-    await press('Session expired – reconnect');
+    await swipeRowRight(thread);
+    await pressControl('Session expired – reconnect');
     github.viewer = users.noor;
     github.threads = [];
   });
@@ -128,9 +128,9 @@ describe('a reconnect as a different account', () => {
 });
 
 test('a reconnect with the lock on stores a protected token', async () => {
-  await launchAndUnlock();
+  await launchAndUnlockApp();
   await expireSession();
-  await press('Session expired – reconnect');
+  await pressControl('Session expired – reconnect');
 
   await connectWithToken();
 
@@ -138,14 +138,14 @@ test('a reconnect with the lock on stores a protected token', async () => {
 });
 
 test('a reconnect from the help sheet lists older threads that the new token can access', async () => {
-  await launchConnected();
-  await press('Settings');
-  await press(/^Missing notifications/);
-  await press('Connect again');
+  await launchConnectedApp();
+  await pressControl('Settings');
+  await pressControl(/^Missing notifications/);
+  await pressControl('Connect again');
   github.runInPast(600, () => github.addThread({ title: 'Organization thread' }));
 
   await connectWithToken();
 
-  await press('Back');
+  await pressControl('Back');
   expect(getRow('Organization thread')).toBeOnTheScreen();
 });

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { LIST_REQUEST } from '../../dev/github/requestMatchers';
 import { DAY, findRequests, github, MINUTE } from '../support/environment';
-import { advanceClock, launchConnected } from '../support/renderedApp';
-import { getRow, swipeRight } from '../support/renderedInbox';
+import { advanceClock, launchConnectedApp } from '../support/renderedApp';
+import { getRow, swipeRowRight } from '../support/renderedInbox';
 
 /** Two days old, so that a few minutes do not change the age that a row shows. */
 function addOldThreads(threadCount) {
@@ -24,16 +24,16 @@ async function findRenderedThreads(threads, action) {
 
 test('renders only the toggled row', async () => {
   const threads = addOldThreads(5);
-  await launchConnected();
+  await launchConnectedApp();
 
-  const renderedIds = await findRenderedThreads(threads, () => swipeRight(threads[2]));
+  const renderedIds = await findRenderedThreads(threads, () => swipeRowRight(threads[2]));
 
   expect(renderedIds).toEqual([threads[2].id]);
 });
 
 test('renders no row for a 304', async () => {
   const threads = addOldThreads(5);
-  await launchConnected();
+  await launchConnectedApp();
 
   const renderedIds = await findRenderedThreads(threads, () => advanceClock(5 * MINUTE));
 
@@ -44,7 +44,7 @@ test('renders no row for a 304', async () => {
 test('mounts a bounded number of rows for 500 threads', async () => {
   addOldThreads(500);
 
-  await launchConnected();
+  await launchConnectedApp();
 
   expect(screen.getByRole('tab', { name: 'Humans, 500 unread' })).toBeOnTheScreen();
   expect(screen.getAllByLabelText(/^Unread, /).length).toBeLessThan(30);

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { LinearTransition } from 'react-native-reanimated';
 import { github, SECOND } from '../support/environment';
-import { advanceClock, launchConnected } from '../support/renderedApp';
-import { swipeAndPress, swipeLeft } from '../support/renderedInbox';
+import { advanceClock, launchConnectedApp } from '../support/renderedApp';
+import { pressSwipeAction, swipeRowLeft } from '../support/renderedInbox';
 
 let thread;
 
@@ -14,27 +14,27 @@ function hasRowTransitions() {
 beforeEach(async () => {
   github.addThread();
   thread = github.addThread();
-  await launchConnected();
+  await launchConnectedApp();
 });
 
-test('rows have no transition at rest, so that recycling does not animate', () => {
+test('rows have no transition while idle, so that recycling does not animate', () => {
   expect(hasRowTransitions()).toBe(false);
 });
 
 test('rows get their transition before a toggle can be pressed', async () => {
-  await swipeLeft(thread);
+  await swipeRowLeft(thread);
 
   expect(hasRowTransitions()).toBe(true);
 });
 
 test.each(['Archive', 'Snooze'])('rows keep their transition when %s is pressed', async name => {
-  await swipeAndPress(thread, name);
+  await pressSwipeAction(thread, name);
 
   expect(hasRowTransitions()).toBe(true);
 });
 
 test('rows lose their transition after the animation', async () => {
-  await swipeAndPress(thread, 'Archive');
+  await pressSwipeAction(thread, 'Archive');
 
   await advanceClock(SECOND);
 

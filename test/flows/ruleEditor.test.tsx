@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { bots, users } from '../../dev/github/accounts';
 import { FIELD_NAMES } from '../../src/rules/fields';
 import { device, github, rejectSqlStatements } from '../support/environment';
-import { enterText, press } from '../support/renderedApp';
+import { enterText, pressControl } from '../support/renderedApp';
 import { getRow, selectLane } from '../support/renderedInbox';
 import { getRuleNames, openNewRule, openRules, PRESET_NAMES } from '../support/renderedRules';
 
@@ -22,17 +22,17 @@ describe('Save', () => {
   test('appends a new rule', async () => {
     await fillNewRule();
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(getRuleNames()).toEqual([...PRESET_NAMES, RULE_NAME]);
   });
 
   test('keeps an edited rule at its index', async () => {
     await openRules();
-    await press(/^Minor dependency updates, /);
+    await pressControl(/^Minor dependency updates, /);
     await enterText('Name', RULE_NAME);
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(getRuleNames()).toEqual([RULE_NAME, ...PRESET_NAMES.slice(1)]);
   });
@@ -40,12 +40,12 @@ describe('Save', () => {
   test('moves matches to the selected lane', async () => {
     github.addThread({ title: 'Add retries' });
     await fillNewRule();
-    await press('Move to lane', 'radio');
-    await press('AI', 'radio');
+    await pressControl('Move to lane', 'radio');
+    await pressControl('AI', 'radio');
 
-    await press('Save');
+    await pressControl('Save');
 
-    await press('Back');
+    await pressControl('Back');
     await selectLane('AI');
     expect(getRow('Add retries')).toBeOnTheScreen();
   });
@@ -54,7 +54,7 @@ describe('Save', () => {
     await fillNewRule();
     await enterText('Name', '  ');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Give this rule a name');
   });
@@ -64,9 +64,9 @@ describe('Save', () => {
     ['Archive', 'undetermined'],
   ])('with the action %s leaves notification permission %s', async (actionName, expected) => {
     await fillNewRule();
-    await press(actionName, 'radio');
+    await pressControl(actionName, 'radio');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(device.alertNotifier.permission).toBe(expected);
   });
@@ -75,7 +75,7 @@ describe('Save', () => {
     await fillNewRule();
     rejectSqlStatements('SQLITE_FULL');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(/Couldn’t save that change/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue(RULE_NAME);
@@ -90,7 +90,7 @@ describe('Test', () => {
     github.addThread({ repo: 'acme/web' });
     await fillNewRule();
 
-    await press('Test');
+    await pressControl('Test');
 
     expect(screen.getByRole('heading', { name: '7 matches' })).toBeOnTheScreen();
     expect(screen.getAllByRole('listitem')).toHaveLength(5);
@@ -101,7 +101,7 @@ describe('Test', () => {
     github.addThread().addComment(users.tomas, '@sam-dev ping');
     await fillNewRule();
 
-    await press('Test');
+    await pressControl('Test');
 
     expect(screen.getByText('1 match is skipped.')).toBeOnTheScreen();
     expect(screen.getByText('Skipped: mentions you')).toBeOnTheScreen();
@@ -110,10 +110,10 @@ describe('Test', () => {
   test('finds the matches of a disabled rule', async () => {
     github.addThread({ title: 'Bump ky from 1.0.0 to 1.0.1', author: bots.dependabot });
     await openRules();
-    await press('Minor dependency updates', 'switch');
-    await press(/^Minor dependency updates, /);
+    await pressControl('Minor dependency updates', 'switch');
+    await pressControl(/^Minor dependency updates, /);
 
-    await press('Test');
+    await pressControl('Test');
 
     expect(screen.getByRole('heading', { name: '1 match' })).toBeOnTheScreen();
   });
@@ -125,7 +125,7 @@ describe('the condition', () => {
     await openNewRule();
 
     for (const text of ['actor', '==', '"vercel[bot]"', 'and', 'state', 'in [', 'open', ']']) {
-      await press(`Insert ${text}`);
+      await pressControl(`Insert ${text}`);
     }
 
     expect(getConditionInput()).toHaveDisplayValue('actor == "vercel[bot]" and state in [open]');
@@ -138,16 +138,16 @@ describe('the condition', () => {
       nativeEvent: { selection: { start: 8, end: 8 } },
     });
 
-    await press('Insert patch');
+    await pressControl('Insert patch');
 
     expect(getConditionInput()).toHaveDisplayValue('bump == patch and security');
   });
 
   test('is filled by a template', async () => {
     await openNewRule();
-    await press('Start from a template');
+    await pressControl('Start from a template');
 
-    await press(/^Merged and closed/);
+    await pressControl(/^Merged and closed/);
 
     expect(getConditionInput()).toHaveDisplayValue('state in [merged, closed]');
   });
@@ -155,7 +155,7 @@ describe('the condition', () => {
   test('has help that lists every field', async () => {
     await fillNewRule();
 
-    await press('Fields and operators');
+    await pressControl('Fields and operators');
 
     expect(FIELD_NAMES.filter(field => screen.queryAllByText(field).length === 0)).toEqual([]);
   });
@@ -164,27 +164,27 @@ describe('the condition', () => {
 describe('unsaved edits', () => {
   test('remain after "Keep editing"', async () => {
     await fillNewRule();
-    await press('Back');
+    await pressControl('Back');
 
-    await press('Keep editing');
+    await pressControl('Keep editing');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue(RULE_NAME);
   });
 
   test('are dropped after "Discard changes"', async () => {
     await fillNewRule();
-    await press('Back');
+    await pressControl('Back');
 
-    await press('Discard changes');
+    await pressControl('Discard changes');
 
     expect(getRuleNames()).toEqual(PRESET_NAMES);
   });
 
   test('need a confirmation before a template replaces them', async () => {
     await fillNewRule();
-    await press('Start from a template');
+    await pressControl('Start from a template');
 
-    await press(/^Merged and closed/);
+    await pressControl(/^Merged and closed/);
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -193,7 +193,7 @@ describe('unsaved edits', () => {
 test('closes without a confirmation when nothing was edited', async () => {
   await openNewRule();
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(getRuleNames()).toEqual(PRESET_NAMES);
 });

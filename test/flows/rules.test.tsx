@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addDependabotUpdate } from '../../dev/seed/addDependabotUpdate';
 import { environment, github, rejectSqlStatements } from '../support/environment';
-import { launch, perform, press } from '../support/renderedApp';
+import { launchApp, pressControl, runAction } from '../support/renderedApp';
 import { getRow, selectLane } from '../support/renderedInbox';
 import { PATCH_UPDATE } from '../support/ruleFixtures';
 import { getRuleNames, openRules, PRESET_NAMES } from '../support/renderedRules';
@@ -13,8 +13,8 @@ function getRuleCard(name) {
 }
 
 async function relaunchIntoRules() {
-  await launch();
-  await press('Rules');
+  await launchApp();
+  await pressControl('Rules');
 }
 
 test("shows a rule's expression, action and match count", async () => {
@@ -29,9 +29,9 @@ test('returns the items of a disabled rule to Active at once', async () => {
   const thread = addDependabotUpdate(github, PATCH_UPDATE);
   await openRules();
 
-  await press(MINOR_UPDATES, 'switch');
+  await pressControl(MINOR_UPDATES, 'switch');
 
-  await press('Back');
+  await pressControl('Back');
   await selectLane('Bots');
   expect(getRow(thread.subject.title)).toBeOnTheScreen();
 });
@@ -42,7 +42,7 @@ test.each([
 ])('stores the order after the screen reader action %s', async (actionName, expectedNames) => {
   await openRules();
 
-  await perform(() =>
+  await runAction(() =>
     fireEvent(getRuleCard(TRIVIAL_REVIEWS), 'accessibilityAction', { nativeEvent: { actionName } }),
   );
 
@@ -62,9 +62,9 @@ test('offers no move past either end of the list', async () => {
 
 test('restores a deleted rule at its index on Undo', async () => {
   await openRules();
-  await press(`Delete ${TRIVIAL_REVIEWS}`);
+  await pressControl(`Delete ${TRIVIAL_REVIEWS}`);
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(getRuleNames()).toEqual(PRESET_NAMES);
 });
@@ -72,7 +72,7 @@ test('restores a deleted rule at its index on Undo', async () => {
 test('does not create deleted presets again at the next launch', async () => {
   await openRules();
   for (const name of PRESET_NAMES) {
-    await press(`Delete ${name}`);
+    await pressControl(`Delete ${name}`);
   }
 
   await relaunchIntoRules();
@@ -95,7 +95,7 @@ test('turns a switch back on when the change cannot be stored', async () => {
   await openRules();
   rejectSqlStatements('SQLITE_FULL');
 
-  await press(MINOR_UPDATES, 'switch');
+  await pressControl(MINOR_UPDATES, 'switch');
 
   expect(screen.getByRole('switch', { name: MINOR_UPDATES })).toBeChecked();
   expect(screen.getByText(/Couldn’t save that change/)).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { bots, users } from '../../dev/github/accounts';
 import { github } from '../support/environment';
-import { enterText, launchConnected, press, setOnline } from '../support/renderedApp';
+import { enterText, launchConnectedApp, pressControl, setOnline } from '../support/renderedApp';
 import { queryRow } from '../support/renderedInbox';
 
 const UPLOAD = 'Fix the résumé upload';
@@ -23,9 +23,9 @@ beforeEach(async () => {
   github.addThread({ title: CART }).requestReview(users.mara, 'viewerTeam');
   github.addThread({ title: MERGED, state: 'merged' }).markRead();
   github.addThread({ title: 'Update the upload action', author: bots.renovate });
-  await launchConnected();
+  await launchConnectedApp();
   await setOnline(false);
-  await press('Search');
+  await pressControl('Search');
 });
 
 test.each([
@@ -58,21 +58,21 @@ test.each([
   ['Mentions', [CACHE]],
   ['Merged or closed', [MERGED]],
 ])('filters by %s', async (filterName, expectedTitles) => {
-  await press(filterName, 'checkbox');
+  await pressControl(filterName, 'checkbox');
 
   expect(getVisibleTitles()).toEqual(expectedTitles);
 });
 
 test('shows both kinds of review request when both are chosen', async () => {
-  await press('My review', 'checkbox');
-  await press('Team review', 'checkbox');
+  await pressControl('My review', 'checkbox');
+  await pressControl('Team review', 'checkbox');
 
   expect(getVisibleTitles()).toEqual([UPLOAD, CART]);
 });
 
 test('filters by repository', async () => {
-  await press('Repository');
-  await press(/^acme\/cli/, 'radio');
+  await pressControl('Repository');
+  await pressControl(/^acme\/cli/, 'radio');
 
   expect(getVisibleTitles()).toEqual([CACHE]);
 });
@@ -86,7 +86,7 @@ test('treats pattern syntax as text', async () => {
 test('restores the list on Cancel', async () => {
   await typeQuery('cart');
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(getVisibleTitles()).toHaveLength(4);
 });

@@ -3,11 +3,17 @@ import { LIST_REQUEST } from '../../dev/github/requestMatchers';
 import { version } from '../../package.json';
 import { darkPalette, lightPalette } from '../../src/theme';
 import { clearRequests, findRequests, github, HOUR, MINUTE, SECOND } from '../support/environment';
-import { advanceClock, launch, launchConnected, press, services } from '../support/renderedApp';
+import {
+  advanceClock,
+  launchApp,
+  launchConnectedApp,
+  pressControl,
+  services,
+} from '../support/renderedApp';
 
 async function openSettings() {
-  await launchConnected();
-  await press('Settings');
+  await launchConnectedApp();
+  await pressControl('Settings');
 }
 
 function getSettingRow(title) {
@@ -15,8 +21,8 @@ function getSettingRow(title) {
 }
 
 async function chooseSetting(title, choice) {
-  await press(new RegExp(`^${title}`));
-  await press(new RegExp(`^${choice}`), 'radio');
+  await pressControl(new RegExp(`^${title}`));
+  await pressControl(new RegExp(`^${choice}`), 'radio');
 }
 
 describe('the account card', () => {
@@ -88,9 +94,9 @@ describe('general settings', () => {
   ])('keeps "%s" after a relaunch', async (title, choice) => {
     await chooseSetting(title, choice);
 
-    await launch();
+    await launchApp();
 
-    await press('Settings');
+    await pressControl('Settings');
     expect(getSettingRow(title)).toHaveTextContent(`${title}${choice}`);
   });
 
@@ -107,7 +113,7 @@ describe('general settings', () => {
 describe('About', () => {
   beforeEach(async () => {
     await openSettings();
-    await press('About Trilane');
+    await pressControl('About Trilane');
   });
 
   test('shows the version of package.json', () => {
@@ -115,9 +121,9 @@ describe('About', () => {
   });
 
   test("shows a package's copyright notice and license terms", async () => {
-    await press('Open-source licenses');
+    await pressControl('Open-source licenses');
 
-    await press(/^@gorhom\/portal/);
+    await pressControl(/^@gorhom\/portal/);
 
     expect(screen.getByText(/^Copyright .* Gorhom/)).toBeOnTheScreen();
     expect(screen.getByText(/^Permission is hereby granted/)).toBeOnTheScreen();

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { FAKE_CLIENT_ID } from '../../dev/github/clientId';
 import { device, github } from '../support/environment';
-import { launchConnected, press } from '../support/renderedApp';
+import { launchConnectedApp, pressControl } from '../support/renderedApp';
 import { pullToRefresh } from '../support/renderedInbox';
 
 const BANNER_TEXT = 'Some organizations need single sign-on';
 
 beforeEach(async () => {
   github.hasPartialSsoResults = true;
-  await launchConnected();
+  await launchConnectedApp();
 });
 
 test('removes the banner once the results are complete', async () => {
@@ -25,9 +25,9 @@ test.each([
   [/^Ask for organization approval/, `/settings/connections/applications/${FAKE_CLIENT_ID}`],
   [/^Turn on web notifications/, '/settings/notifications'],
 ])('the help row %s opens %s', async (rowName, expectedPath) => {
-  await press(BANNER_TEXT);
+  await pressControl(BANNER_TEXT);
 
-  await press(rowName, 'link');
+  await pressControl(rowName, 'link');
 
   expect(device.openedUrls).toEqual([github.webUrl + expectedPath]);
 });

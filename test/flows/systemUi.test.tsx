@@ -1,5 +1,5 @@
 import { device, github, SECOND } from '../support/environment';
-import { advanceClock, enterText, launchConnected, press } from '../support/renderedApp';
+import { advanceClock, enterText, launchConnectedApp, pressControl } from '../support/renderedApp';
 import { longPressRow, openRow } from '../support/renderedInbox';
 
 const TITLE = 'Date picker loses focus';
@@ -10,7 +10,7 @@ function getFocusedTexts() {
 
 beforeEach(async () => {
   github.addThread({ type: 'Issue', title: TITLE });
-  await launchConnected();
+  await launchConnectedApp();
 });
 
 test.each([
@@ -18,10 +18,10 @@ test.each([
   ['Light', 'light'],
   ['System', 'system'],
 ])('the %s appearance sets the native color scheme to %s', async (name, expectedScheme) => {
-  await press('Settings');
-  await press(/^Appearance/);
+  await pressControl('Settings');
+  await pressControl(/^Appearance/);
 
-  await press(name, 'radio');
+  await pressControl(name, 'radio');
 
   expect(device.appearance).toBe(expectedScheme);
 });
@@ -38,7 +38,7 @@ describe('the screen reader', () => {
     await openRow(TITLE);
     await advanceClock(SECOND);
 
-    await press('Why is this here?');
+    await pressControl('Why is this here?');
     await advanceClock(SECOND);
 
     expect(getFocusedTexts()).toEqual(['Issue', 'Why is this here?']);
@@ -52,8 +52,8 @@ describe('the screen reader', () => {
   });
 
   test('announces only the error that remains when typing pauses', async () => {
-    await press('Rules');
-    await press('New rule');
+    await pressControl('Rules');
+    await pressControl('New rule');
     await enterText('Condition', 'actor');
 
     await enterText('Condition', 'actor ==');

@@ -1,14 +1,20 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { MUTATION_REQUEST } from '../../dev/github/requestMatchers';
 import { device, getAcceptedMutations, github, MINUTE } from '../support/environment';
-import { advanceClock, drag, launchConnected, perform, press } from '../support/renderedApp';
+import {
+  advanceClock,
+  fireDragGesture,
+  launchConnectedApp,
+  pressControl,
+  runAction,
+} from '../support/renderedApp';
 import {
   getRow,
+  pressSwipeAction,
   queryRow,
   selectFilter,
-  swipeAndPress,
-  swipeLeft,
-  swipeRight,
+  swipeRowLeft,
+  swipeRowRight,
 } from '../support/renderedInbox';
 
 const TITLE = 'Retry payments';
@@ -19,25 +25,25 @@ let otherThread;
 beforeEach(async () => {
   otherThread = github.addThread({ title: 'Cache avatars' });
   thread = github.addThread({ title: TITLE });
-  await launchConnected();
+  await launchConnectedApp();
 });
 
 test('keeps one row open at a time', async () => {
-  await swipeLeft(otherThread);
+  await swipeRowLeft(otherThread);
 
-  await swipeLeft(thread);
+  await swipeRowLeft(thread);
 
   expect(screen.getAllByRole('button', { name: 'Archive' })).toHaveLength(1);
 });
 
 test('ignores a short swipe to the right', async () => {
-  await drag(`swipe-${thread.id}`, { translationX: 30 });
+  await fireDragGesture(`swipe-${thread.id}`, { translationX: 30 });
 
   expect(getRow(TITLE)).toHaveAccessibleName(/^Unread/);
 });
 
 test('plays haptic feedback for a toggle', async () => {
-  await swipeRight(thread);
+  await swipeRowRight(thread);
 
   expect(device.hapticFeedbackCount).toBe(1);
 });
@@ -49,7 +55,7 @@ test('offers the four toggles to screen readers', () => {
 });
 
 test("applies a screen reader's action", async () => {
-  await perform(() =>
+  await runAction(() =>
     fireEvent(getRow(TITLE), 'accessibilityAction', { nativeEvent: { actionName: 'mute' } }),
   );
 
@@ -57,9 +63,9 @@ test("applies a screen reader's action", async () => {
 });
 
 test('sends nothing for an archive that is undone', async () => {
-  await swipeAndPress(thread, 'Archive');
+  await pressSwipeAction(thread, 'Archive');
 
-  await press('Undo');
+  await pressControl('Undo');
   await advanceClock(MINUTE);
 
   expect(getRow(TITLE)).toBeOnTheScreen();
@@ -67,9 +73,9 @@ test('sends nothing for an archive that is undone', async () => {
 });
 
 test('removes the remote ignore when a mute is undone', async () => {
-  await swipeAndPress(thread, 'Mute');
+  await pressSwipeAction(thread, 'Mute');
 
-  await press('Undo');
+  await pressControl('Undo');
   await advanceClock(MINUTE);
 
   expect(getRow(TITLE)).toBeOnTheScreen();
@@ -77,10 +83,10 @@ test('removes the remote ignore when a mute is undone', async () => {
 });
 
 test('restores the row when a snooze is undone', async () => {
-  await swipeAndPress(thread, 'Snooze');
-  await press(/^Tomorrow/);
+  await pressSwipeAction(thread, 'Snooze');
+  await pressControl(/^Tomorrow/);
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(getRow(TITLE)).toBeOnTheScreen();
 });
@@ -89,10 +95,10 @@ test.each([
   ['Mute', 'Muted', 'Unmute'],
   ['Archive', 'Archived', 'Unarchive'],
 ])('reverses %s from the %s filter with %s', async (buttonName, filterName, reverseButtonName) => {
-  await swipeAndPress(thread, buttonName);
+  await pressSwipeAction(thread, buttonName);
   await selectFilter(filterName);
 
-  await swipeAndPress(thread, reverseButtonName);
+  await pressSwipeAction(thread, reverseButtonName);
 
   expect(queryRow(TITLE)).toBeNull();
   await selectFilter('Active');
@@ -100,24 +106,24 @@ test.each([
 });
 
 test('counts the items of each filter', async () => {
-  await swipeAndPress(thread, 'Mute');
+  await pressSwipeAction(thread, 'Mute');
 
-  await press('Filter: Active');
+  await pressControl('Filter: Active');
 
   expect(screen.getByRole('radio', { name: /^Muted/ })).toHaveTextContent('Muted1');
   expect(screen.getByRole('radio', { name: /^Archived/ })).toHaveTextContent('Archived0');
 });
 
 test('shows the resolved time of a snooze option', async () => {
-  await swipeAndPress(thread, 'Snooze');
+  await pressSwipeAction(thread, 'Snooze');
 
   expect(screen.getByRole('button', { name: /^In 1 hour/ })).toHaveTextContent(/10.41/);
 });
 
 test('dismisses a sheet that is dragged down', async () => {
-  await swipeAndPress(thread, 'Snooze');
+  await pressSwipeAction(thread, 'Snooze');
 
-  await drag('sheet-drag', { translationY: 150 });
+  await fireDragGesture('sheet-drag', { translationY: 150 });
 
   expect(screen.queryByText('Snooze until')).toBeNull();
 });
@@ -125,7 +131,7 @@ test('dismisses a sheet that is dragged down', async () => {
 test('names the item when GitHub refuses a toggle', async () => {
   github.traffic.addFault(MUTATION_REQUEST, 422);
 
-  await swipeAndPress(thread, 'Mute');
+  await pressSwipeAction(thread, 'Mute');
 
   expect(screen.getByText(/GitHub couldn’t mute “Retry payments”/)).toBeOnTheScreen();
   expect(getRow(TITLE)).toBeOnTheScreen();

@@ -3,12 +3,12 @@ import { addDependabotUpdate } from '../../dev/seed/addDependabotUpdate';
 import { getAcceptedMutations, github } from '../support/environment';
 import {
   getNotification,
-  launchConnected,
-  refresh,
-  toggle,
+  launchConnectedApp,
+  runManualSync,
+  toggleThread,
   waitForPoll,
 } from '../support/headlessApp';
-import { getLocation } from '../support/headlessRules';
+import { getLaneAndFilter } from '../support/headlessRules';
 import {
   ACTIONABLE_REVIEW,
   NITPICK_REVIEW,
@@ -23,22 +23,22 @@ describe('minor dependency updates', () => {
   test('archives a patch update after Codecov comments', async () => {
     const thread = addDependabotUpdate(github, PATCH_UPDATE).addComment(bots.codecov);
 
-    await launchConnected();
+    await launchConnectedApp();
 
-    expect(getLocation(thread)).toBe('bots/archived');
+    expect(getLaneAndFilter(thread)).toBe('bots/archived');
   });
 
   test('keeps a patch update with the security footer in Active', async () => {
     const thread = addDependabotUpdate(github, SECURITY_UPDATE);
 
-    await launchConnected();
+    await launchConnectedApp();
 
-    expect(getLocation(thread)).toBe('bots/active');
+    expect(getLaneAndFilter(thread)).toBe('bots/active');
   });
 
   test('sends nothing to GitHub', async () => {
     addDependabotUpdate(github, PATCH_UPDATE);
-    await launchConnected();
+    await launchConnectedApp();
 
     await waitForPoll();
 
@@ -57,36 +57,36 @@ describe('trivial review suggestions', () => {
       'bots/active',
       [{ comments: [...ACTIONABLE_REVIEW.comments, ...Array(10).fill({ body: '_🧹 Nitpick_' })] }],
     ],
-  ])('lists %s on "Add unit tests" under %s', async (_name, expectedLocation, reviews) => {
+  ])('lists %s on "Add unit tests" under %s', async (_name, expectedLaneAndFilter, reviews) => {
     const thread = github.addThread({ title: 'Add unit tests' });
     reviews.forEach(review => thread.addReview(coderabbit, review));
 
-    await launchConnected();
+    await launchConnectedApp();
 
-    expect(getLocation(thread)).toBe(expectedLocation);
+    expect(getLaneAndFilter(thread)).toBe(expectedLaneAndFilter);
   });
 
   test('collapses nitpicks that follow a finding that was read', async () => {
     const thread = github.addThread().addReview(coderabbit, ACTIONABLE_REVIEW);
-    await launchConnected();
-    await toggle(thread, 'read');
+    await launchConnectedApp();
+    await toggleThread(thread, 'read');
     thread.addReview(coderabbit, NITPICK_REVIEW);
 
-    await refresh();
+    await runManualSync();
 
-    expect(getLocation(thread)).toBe('bots/collapsed');
+    expect(getLaneAndFilter(thread)).toBe('bots/collapsed');
   });
 
   test('keeps an unread finding in Active after it leaves the fetched window', async () => {
     const thread = github.addThread().addReview(coderabbit, ACTIONABLE_REVIEW);
-    await launchConnected();
+    await launchConnectedApp();
 
     for (let index = 0; index < 6; index++) {
       thread.addReview(coderabbit, NITPICK_REVIEW);
-      await refresh();
+      await runManualSync();
     }
 
-    expect(getLocation(thread)).toBe('bots/active');
+    expect(getLaneAndFilter(thread)).toBe('bots/active');
   });
 
   test.each([
@@ -95,13 +95,13 @@ describe('trivial review suggestions', () => {
   ])('keeps a thread under %s when it is read and fetched again', async (expected, reviews) => {
     const thread = github.addThread();
     reviews.forEach(review => thread.addReview(coderabbit, review));
-    await launchConnected();
-    await toggle(thread, 'read');
+    await launchConnectedApp();
+    await toggleThread(thread, 'read');
     thread.pushCommit(users.viewer);
 
-    await refresh();
+    await runManualSync();
 
-    expect(getLocation(thread)).toBe(expected);
+    expect(getLaneAndFilter(thread)).toBe(expected);
   });
 });
 
@@ -109,7 +109,7 @@ describe('high-risk findings', () => {
   test("alerts in Bots on a Snyk fix under a person's login", async () => {
     const thread = github.addThread({ ...SNYK_FIX, author: users.mara });
 
-    await launchConnected();
+    await launchConnectedApp();
 
     expect(getNotification(thread)).toMatchObject({ alert: true, lane: 'bots', severity: 'high' });
   });
@@ -117,7 +117,7 @@ describe('high-risk findings', () => {
   test('keeps the alert after a human replies', async () => {
     const thread = github.addThread(SNYK_FIX).addComment(users.tomas);
 
-    await launchConnected();
+    await launchConnectedApp();
 
     expect(getNotification(thread)).toMatchObject({ alert: true, actorLogin: 'tomas-k' });
   });
@@ -125,7 +125,7 @@ describe('high-risk findings', () => {
   test('does not alert on a medium finding', async () => {
     const thread = github.addThread({ ...SNYK_FIX, body: '![medium severity](m.png)' });
 
-    await launchConnected();
+    await launchConnectedApp();
 
     expect(getNotification(thread)).toMatchObject({ alert: false, security: true });
   });
@@ -149,8 +149,8 @@ describe.each([
   ])('stays in Active in Humans: %s', async (_requestName, addRequest) => {
     const thread = addRequest(addThread()).addReview(coderabbit, NITPICK_REVIEW);
 
-    await launchConnected();
+    await launchConnectedApp();
 
-    expect(getLocation(thread)).toBe('humans/active');
+    expect(getLaneAndFilter(thread)).toBe('humans/active');
   });
 });

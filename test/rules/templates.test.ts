@@ -1,8 +1,8 @@
 import { bots, users } from '../../dev/github/accounts';
 import { addDependabotUpdate } from '../../dev/seed/addDependabotUpdate';
 import { github } from '../support/environment';
-import { getNotification, launchConnected } from '../support/headlessApp';
-import { addTemplate, getLocation } from '../support/headlessRules';
+import { getNotification, launchConnectedApp } from '../support/headlessApp';
+import { addTemplate, getLaneAndFilter } from '../support/headlessRules';
 import { RENOVATE_BODY, SECURITY_UPDATE } from '../support/ruleFixtures';
 
 const { tomas } = users;
@@ -21,13 +21,13 @@ test.each([
   ['renovateUpdates', 'bots/archived', () => addRenovateUpdate(RENOVATE_TITLE)],
   ['deployAndCoverage', 'bots/collapsed', () => github.addThread().addComment(bots.vercel)],
   ['teamReviews', 'humans/collapsed', addTeamReviewRequest],
-])('%s moves its noise to %s', async (templateId, expectedLocation, addThread) => {
+])('%s moves a matching item to %s', async (templateId, expectedLaneAndFilter, addThread) => {
   const thread = addThread();
-  await launchConnected();
+  await launchConnectedApp();
 
   await addTemplate(templateId);
 
-  expect(getLocation(thread)).toBe(expectedLocation);
+  expect(getLaneAndFilter(thread)).toBe(expectedLaneAndFilter);
 });
 
 test.each([
@@ -52,16 +52,16 @@ test.each([
   ['teamReviews', 'an assignment', () => addTeamReviewRequest().assignViewer(tomas)],
 ])('%s leaves %s in Active', async (templateId, _name, addThread) => {
   const thread = addThread();
-  await launchConnected();
+  await launchConnectedApp();
 
   await addTemplate(templateId);
 
-  expect(getLocation(thread)).toMatch(/active$/);
+  expect(getLaneAndFilter(thread)).toMatch(/active$/);
 });
 
 test('securityItems alerts on a Dependabot security update', async () => {
   const thread = addDependabotUpdate(github, SECURITY_UPDATE);
-  await launchConnected();
+  await launchConnectedApp();
 
   await addTemplate('securityItems');
 

@@ -19,6 +19,7 @@ import { undoToastAction } from '../../src/store/toast/toastThunks';
 import { ThreadModel } from './ThreadModel';
 
 const HOUR = 3_600_000;
+const MIN_RECOVERY_ROUNDS = 3;
 const MAX_RECOVERY_ROUNDS = 60;
 
 const FAULT_TARGETS = {
@@ -36,35 +37,34 @@ export class Simulation {
     this.environment = environment;
   }
 
-  async start(threadKinds) {
+  async startScenario(threadKinds) {
     threadKinds.forEach(kind => this.addThread({ kind }));
-    await this.runStep({ type: 'reconnect' });
+    await this.runStep({ type: 'reconnectAccount' });
   }
 
   async runStep(step) {
     await this[step.type](step);
     await this.environment.waitUntilIdle();
     if (this.isTerminated) {
-      await this.runStep({ type: 'launch' });
+      await this.runStep({ type: 'startAppProcess' });
     }
   }
 
-  /** Ends every fault, lets the queue and the snoozes run out, and syncs. */
-  async recover() {
+  /** Clears every fault, advances the clock until the queue and the snoozes have ended, and syncs. */
+  async recoverFromFaults() {
     this.environment.onStatement = null;
     this.environment.github.traffic.clearFaults();
     await this.runStep({ type: 'setAppStatus', status: 'active' });
     await this.runStep({ type: 'setOnline', isOnline: true });
-    for (
-      let round = 0;
-      round < MAX_RECOVERY_ROUNDS && (round < 3 || this.store.getState().sync.pendingCount > 0);
-      round++
-    ) {
+    for (let round = 0; round < MAX_RECOVERY_ROUNDS; round++) {
+      if (round >= MIN_RECOVERY_ROUNDS && this.store.getState().sync.pendingCount === 0) {
+        break;
+      }
       await this.runStep({ type: 'advanceClock', durationSec: 4000 });
-      await this.runStep({ type: 'reconnect' });
+      await this.runStep({ type: 'reconnectAccount' });
     }
     await this.runStep({ type: 'advanceClock', durationSec: 4000 });
-    await this.runStep({ type: 'refresh' });
+    await this.runStep({ type: 'requestManualSync' });
   }
 
   getNotification(model) {
@@ -75,7 +75,7 @@ export class Simulation {
     return this.models[threadIndex % this.models.length];
   }
 
-  launch() {
+  startAppProcess() {
     this.isTerminated = false;
     this.services = this.environment.startProcess();
     const store = getStore(this.services);
@@ -99,17 +99,17 @@ export class Simulation {
     }
   }
 
-  async reconnect() {
+  async reconnectAccount() {
     if (this.store?.getState().session.status !== 'active') {
       this.environment.terminateProcess();
       await storeConnectedAccount(this.environment);
-      this.launch();
+      this.startAppProcess();
     }
   }
 
-  async toggle({ name, threadIndexes }) {
+  async applyToggle({ name, threadIndexes }) {
     const models = uniq(threadIndexes.map(index => this.getModel(index))).filter(model =>
-      isOffered(name, this.getNotification(model)),
+      isToggleAvailable(name, this.getNotification(model)),
     );
     if (models.length === 0) {
       return;
@@ -131,11 +131,11 @@ export class Simulation {
       this.environment.waitUntilIdle(),
     ]);
     if (!isStored) {
-      models.forEach(model => model.forgetToggle(name));
+      models.forEach(model => model.markToggleUnknown(name));
     }
   }
 
-  undo() {
+  undoToggle() {
     if (!this.lastToggle?.toast || this.lastToggle.toast !== this.store.getState().toast.current) {
       return;
     }
@@ -172,7 +172,7 @@ export class Simulation {
     this.getModel(threadIndex).markDoneOnWeb();
   }
 
-  refresh() {
+  requestManualSync() {
     this.store.dispatch(refreshInbox());
   }
 
@@ -196,11 +196,11 @@ export class Simulation {
     this.environment.github.traffic.addFault(FAULT_TARGETS[target], fault, count);
   }
 
-  /** For five minutes, the server answers nothing. */
+  /** Every request of the next five minutes times out. */
   async timeOutRequests() {
     const { defaults } = this.services.httpClient;
     const normalTimeoutMs = defaults.timeout;
-    // The header also identifies a request that the server reads after the client has given up.
+    // The header also identifies a request that the server reads after the client's timeout.
     this.environment.github.traffic.addFault(
       request => 'x-unanswered' in request.headers,
       'timeout',
@@ -229,7 +229,7 @@ export class Simulation {
   }
 }
 
-function isOffered(toggleName, notification) {
+function isToggleAvailable(toggleName, notification) {
   return (
     notification !== undefined &&
     Object.values(getAvailableToggles([notification])).includes(toggleName)

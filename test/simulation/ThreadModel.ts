@@ -29,7 +29,7 @@ const FIELD_BY_TOGGLE = {
   unsnooze: 'snooze',
 };
 
-/** What happened to one thread, recorded without the app's help. The invariants compare the two. */
+/** The history of one thread, recorded independently of the app, for the invariants to check. */
 export class ThreadModel {
   /** The user's latest toggle of each field: `{ name, seenAt, enrichedAt, isReverted }`. */
   actions = {};
@@ -66,13 +66,13 @@ export class ThreadModel {
   }
 
   /** The process ended before the toggle was confirmed as stored, so either outcome is valid. */
-  forgetToggle(name) {
+  markToggleUnknown(name) {
     this.actions[FIELD_BY_TOGGLE[name]].name = 'unknown';
   }
 
   /** An undo restores an earlier state, which only the agreement of app and server checks. */
   recordUndo(name, notification) {
-    this.forgetToggle(name);
+    this.markToggleUnknown(name);
     if (this.wasEverArchived) {
       this.dismissRequests(Math.max(notification.updatedAt, this.lastWebChangeAt));
     }

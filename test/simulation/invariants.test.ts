@@ -27,13 +27,13 @@ const runScenario = memoize(
         hasOnlyPresets: simulation.store.getState().rules.every(rule => rule.isPreset),
       }));
     try {
-      await simulation.start(threadKinds);
+      await simulation.startScenario(threadKinds);
       const observations = [];
       for (const step of steps) {
         await simulation.runStep(step);
         observations.push(...observeThreads());
       }
-      await simulation.recover();
+      await simulation.recoverFromFaults();
       // A thread that was done before the app first listed it is never cached.
       const finalObservations = observeThreads().filter(
         ({ notification, server }) => notification || !server.done,
@@ -67,12 +67,12 @@ test('a pending human request is in Humans under the presets', () =>
   checkScenarios(({ finalObservations }) => {
     const requestedItems = finalObservations.filter(({ model }) => model.lastRequestAt > 0);
     for (const { notification, model, hasOnlyPresets } of requestedItems) {
-      const isMutedKnowingly =
+      const isMuteExpected =
         model.actions.mute?.seenAt >= model.lastRequestAt || model.hadMuteRevert;
       const isHiddenByTemplate = !hasOnlyPresets && isHiddenByRule(notification);
 
       expect(notification.lane).toBe('humans');
-      expect(isMutedKnowingly || isHiddenByTemplate ? 'active' : getStateFilter(notification)).toBe(
+      expect(isMuteExpected || isHiddenByTemplate ? 'active' : getStateFilter(notification)).toBe(
         'active',
       );
     }

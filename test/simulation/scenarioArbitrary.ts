@@ -30,12 +30,12 @@ function defineStep(weight, type, fields = {}) {
 }
 
 const step = fc.oneof(
-  defineStep(8, 'toggle', { name: toggleName, threadIndexes: fc.tuple(threadIndex) }),
-  defineStep(2, 'toggle', {
+  defineStep(8, 'applyToggle', { name: toggleName, threadIndexes: fc.tuple(threadIndex) }),
+  defineStep(2, 'applyToggle', {
     name: toggleName,
     threadIndexes: fc.uniqueArray(threadIndex, { minLength: 2 }),
   }),
-  defineStep(2, 'undo'),
+  defineStep(2, 'undoToggle'),
   defineStep(2, 'addTemplate', { templateIndex: fc.nat(7) }),
   defineStep(1, 'switchRule', { ruleIndex: fc.nat(7) }),
   defineStep(1, 'addThread', { kind: fc.constantFrom(...THREAD_KINDS) }),
@@ -56,7 +56,7 @@ const step = fc.oneof(
   }),
   defineStep(2, 'readOnWeb', { threadIndex }),
   defineStep(1, 'markDoneOnWeb', { threadIndex }),
-  defineStep(4, 'refresh'),
+  defineStep(4, 'requestManualSync'),
   defineStep(5, 'advanceClock', { durationSec: fc.constantFrom(1, 5, 61, 300, 4000) }),
   defineStep(1, 'setClock', { offsetMin: fc.constantFrom(-60, 0, 60) }),
   defineStep(2, 'setOnline', { isOnline: fc.boolean() }),
@@ -77,7 +77,7 @@ const step = fc.oneof(
   }),
   defineStep(1, 'timeOutRequests'),
   defineStep(1, 'revokeToken'),
-  defineStep(2, 'reconnect'),
+  defineStep(2, 'reconnectAccount'),
   defineStep(2, 'scheduleTermination', { statementCount: fc.nat(40) }),
 );
 

@@ -10,7 +10,7 @@ import {
   selectNotifications,
 } from '../../src/store/threads/notificationSelectors';
 import { toggleThreads } from '../../src/store/threads/toggleThreads';
-import { clock, SECOND, environment, findRequests, MINUTE } from './environment';
+import { clock, environment, findRequests, MINUTE, SECOND } from './environment';
 
 // Drives the store, sync and database without React.
 
@@ -28,18 +28,18 @@ export function startLaunch() {
   return store.dispatch(launchApp());
 }
 
-export async function relaunch() {
+export async function relaunchApp() {
   await startLaunch();
   await environment.waitUntilIdle();
 }
 
-export async function launchConnected() {
+export async function launchConnectedApp() {
   const accessToken = await storeConnectedAccount(environment);
-  await relaunch();
+  await relaunchApp();
   return accessToken;
 }
 
-export async function refresh() {
+export async function runManualSync() {
   await store.dispatch(refreshInbox());
   await environment.waitUntilIdle();
 }
@@ -53,7 +53,7 @@ export function startToggle(thread, name, fields = {}) {
   return store.dispatch(toggleThreads([thread.id], { name, ...fields }));
 }
 
-export async function toggle(thread, name, fields = {}) {
+export async function toggleThread(thread, name, fields = {}) {
   await startToggle(thread, name, fields);
   await environment.waitUntilIdle();
 }

@@ -1,6 +1,6 @@
 import { requestConversation } from '../../src/store/conversation/conversationThunks';
 import { clearRequests } from './environment';
-import { getNotification, launchConnected, store } from './headlessApp';
+import { getNotification, launchConnectedApp, store } from './headlessApp';
 
 export function startConversationRequest(thread) {
   return store.dispatch(requestConversation(getNotification(thread)));
@@ -8,7 +8,7 @@ export function startConversationRequest(thread) {
 
 /** Launches the app and fetches a conversation. Only that fetch's requests stay recorded. */
 export async function loadConversation(thread) {
-  await launchConnected();
+  await launchConnectedApp();
   clearRequests();
   const { conversation } = await startConversationRequest(thread);
   return conversation;

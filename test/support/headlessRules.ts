@@ -15,7 +15,7 @@ export function addTemplate(templateId) {
 }
 
 /** The lane and the filter that list `thread`, such as `bots/active`. */
-export function getLocation(thread) {
+export function getLaneAndFilter(thread) {
   const notification = getNotification(thread);
   return `${notification.lane}/${getStateFilter(notification)}`;
 }

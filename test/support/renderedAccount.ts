@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { github } from './environment';
-import { enterText, press } from './renderedApp';
+import { enterText, pressControl } from './renderedApp';
 import { pullToRefresh } from './renderedInbox';
 
 const TOKEN_LABEL = 'Personal access token (classic)';
@@ -10,12 +10,12 @@ export function queryWelcome() {
 }
 
 export async function confirmDisconnect() {
-  await press('Disconnect and delete data');
-  await press('Delete everything');
+  await pressControl('Disconnect and delete data');
+  await pressControl('Delete everything');
 }
 
 export async function disconnectInSettings() {
-  await press('Settings');
+  await pressControl('Settings');
   await confirmDisconnect();
 }
 
@@ -30,11 +30,11 @@ export function getTokenInput() {
 
 export async function submitToken(text) {
   await enterText(TOKEN_LABEL, text);
-  await press('Connect');
+  await pressControl('Connect');
 }
 
 export async function connectWithToken(token = github.authorization.issuePersonalToken()) {
-  await press('Use a personal access token');
+  await pressControl('Use a personal access token');
   await submitToken(token);
   return token;
 }

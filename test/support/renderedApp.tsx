@@ -27,7 +27,7 @@ afterEach(() => {
 });
 
 /** Runs `action`, then waits for the requests that it starts and for those of the resulting effects. */
-export async function perform(action) {
+export async function runAction(action) {
   await act(async () => {
     await action();
     await environment.waitUntilIdle();
@@ -47,29 +47,29 @@ export function renderApp() {
   );
 }
 
-export async function launch() {
+export async function launchApp() {
   renderApp();
-  await perform(() => undefined);
+  await runAction(() => undefined);
 }
 
-export async function launchConnected() {
+export async function launchConnectedApp() {
   const accessToken = await storeConnectedAccount(environment);
-  await launch();
+  await launchApp();
   return accessToken;
 }
 
-export function press(name, role = 'button') {
+export function pressControl(name, role = 'button') {
   const element = screen.getByRole(role, { name });
-  return perform(() => fireEvent.press(element));
+  return runAction(() => fireEvent.press(element));
 }
 
 export function advanceClock(durationMs) {
-  return perform(() => clock.advance(durationMs));
+  return runAction(() => clock.advance(durationMs));
 }
 
-export function drag(gestureTestId, translation) {
+export function fireDragGesture(gestureTestId, translation) {
   const event = { translationX: 0, translationY: 0, velocityX: 0, velocityY: 0, ...translation };
-  return perform(() =>
+  return runAction(() =>
     fireGestureHandler(getByGestureTestId(gestureTestId), [
       { state: State.BEGAN },
       { state: State.ACTIVE },
@@ -87,13 +87,13 @@ export async function answerDeviceCode(status) {
 
 export function enterText(label, text) {
   const input = screen.getByLabelText(label);
-  return perform(() => fireEvent.changeText(input, text));
+  return runAction(() => fireEvent.changeText(input, text));
 }
 
 export function setAppStatus(appStatus) {
-  return perform(() => device.appStatus.set(appStatus));
+  return runAction(() => device.appStatus.set(appStatus));
 }
 
 export function setOnline(isOnline) {
-  return perform(() => device.isOnline.set(isOnline));
+  return runAction(() => device.isOnline.set(isOnline));
 }

@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { launchConnected, perform, press } from './renderedApp';
+import { launchConnectedApp, pressControl, runAction } from './renderedApp';
 import { openRow } from './renderedInbox';
 
 /** FlashList's Jest setup gives every row this height. */
@@ -10,13 +10,13 @@ const SCROLL_STEP_ROW_COUNT = 100;
 /** FlashList mounts rows ahead by the median velocity, which this many equal events set to zero. */
 const VELOCITY_SAMPLE_COUNT = 5;
 
-export async function launchAndOpen(thread) {
-  await launchConnected();
+export async function launchIntoConversation(thread) {
+  await launchConnectedApp();
   await openRow(thread.subject.title);
 }
 
 export async function reopenConversation(thread) {
-  await press('Back');
+  await pressControl('Back');
   await openRow(thread.subject.title);
 }
 
@@ -34,7 +34,7 @@ export function getTimelineRow(text) {
 }
 
 export function refreshConversation() {
-  return perform(screen.getByTestId('timeline-list').props.refreshControl.props.onRefresh);
+  return runAction(screen.getByTestId('timeline-list').props.refreshControl.props.onRefresh);
 }
 
 /** Scrolls in steps, because FlashList lays out only the rows near those that it has measured. */
@@ -43,7 +43,7 @@ export async function scrollRows(startIndex, endIndex) {
   const stepRowCount = endIndex > startIndex ? SCROLL_STEP_ROW_COUNT : -SCROLL_STEP_ROW_COUNT;
   for (const rowIndex of [...range(startIndex, endIndex, stepRowCount), endIndex]) {
     const nativeEvent = { contentOffset: { x: 0, y: rowIndex * ROW_HEIGHT } };
-    await perform(() =>
+    await runAction(() =>
       range(VELOCITY_SAMPLE_COUNT).forEach(() => fireEvent.scroll(list, { nativeEvent })),
     );
   }

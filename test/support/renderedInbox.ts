@@ -1,23 +1,23 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { escapeRegExp } from 'es-toolkit';
-import { drag, perform, press } from './renderedApp';
+import { fireDragGesture, pressControl, runAction } from './renderedApp';
 
 export function queryInbox() {
   return screen.queryByRole('heading', { name: 'Inbox' });
 }
 
 export function selectLane(laneName) {
-  return press(new RegExp(`^${laneName}`), 'tab');
+  return pressControl(new RegExp(`^${laneName}`), 'tab');
 }
 
 export async function selectFilter(filterName) {
-  await press(/^Filter: /);
-  await press(new RegExp(`^${filterName}`), 'radio');
+  await pressControl(/^Filter: /);
+  await pressControl(new RegExp(`^${filterName}`), 'radio');
 }
 
 export function pullToRefresh() {
   const { onRefresh } = screen.getByTestId('inbox-list').props.refreshControl.props;
-  return perform(onRefresh);
+  return runAction(onRefresh);
 }
 
 function getRowName(title) {
@@ -34,23 +34,23 @@ export function getRow(title) {
 
 export function openRow(title) {
   const row = getRow(title);
-  return perform(() => fireEvent.press(row));
+  return runAction(() => fireEvent.press(row));
 }
 
 export function longPressRow(title) {
   const row = getRow(title);
-  return perform(() => fireEvent(row, 'longPress'));
+  return runAction(() => fireEvent(row, 'longPress'));
 }
 
-export function swipeRight(thread) {
-  return drag(`swipe-${thread.id}`, { translationX: 120 });
+export function swipeRowRight(thread) {
+  return fireDragGesture(`swipe-${thread.id}`, { translationX: 120 });
 }
 
-export function swipeLeft(thread) {
-  return drag(`swipe-${thread.id}`, { translationX: -200 });
+export function swipeRowLeft(thread) {
+  return fireDragGesture(`swipe-${thread.id}`, { translationX: -200 });
 }
 
-export async function swipeAndPress(thread, buttonName) {
-  await swipeLeft(thread);
-  await press(buttonName);
+export async function pressSwipeAction(thread, buttonName) {
+  await swipeRowLeft(thread);
+  await pressControl(buttonName);
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { launchConnected, press } from './renderedApp';
+import { launchConnectedApp, pressControl } from './renderedApp';
 
 export const PRESET_NAMES = [
   'Minor dependency updates',
@@ -8,13 +8,13 @@ export const PRESET_NAMES = [
 ];
 
 export async function openRules() {
-  await launchConnected();
-  await press('Rules');
+  await launchConnectedApp();
+  await pressControl('Rules');
 }
 
 export async function openNewRule() {
   await openRules();
-  await press('New rule');
+  await pressControl('New rule');
 }
 
 /** The names on the Rules screen, from top to bottom. */

@@ -16,8 +16,8 @@ import {
 import {
   advanceClock,
   getNotification,
-  launchConnected,
-  refresh,
+  launchConnectedApp,
+  runManualSync,
   waitForPoll,
   waitForResponses,
 } from '../support/headlessApp';
@@ -32,7 +32,7 @@ async function returnToForegroundAfter(durationMs) {
 
 test("waits for the server's poll interval when it exceeds the sync interval", async () => {
   github.pollIntervalSec = 600;
-  await launchConnected();
+  await launchConnectedApp();
   clearRequests();
 
   await advanceClock(9 * MINUTE);
@@ -42,16 +42,16 @@ test("waits for the server's poll interval when it exceeds the sync interval", a
 });
 
 test('sends a manual refresh within the poll interval', async () => {
-  await launchConnected();
+  await launchConnectedApp();
   clearRequests();
 
-  await refresh();
+  await runManualSync();
 
   expect(findRequests(LIST_REQUEST)).toHaveLength(1);
 });
 
 test('does not poll in the background', async () => {
-  await launchConnected();
+  await launchConnectedApp();
   device.appStatus.set('background');
   clearRequests();
 
@@ -67,7 +67,7 @@ test.each([
   'after %i minutes in the background, lists with isConditional=%s',
   async (minutes, isConditional) => {
     github.addThread();
-    await launchConnected();
+    await launchConnectedApp();
 
     await returnToForegroundAfter(minutes * MINUTE);
 
@@ -76,7 +76,7 @@ test.each([
 );
 
 test('starts no second sync while one is in flight', async () => {
-  await launchConnected();
+  await launchConnectedApp();
   clearRequests();
   const releaseResponses = github.traffic.holdResponses(LIST_REQUEST);
   clock.advance(5 * MINUTE);
@@ -100,13 +100,13 @@ describe.each([
   beforeEach(async () => {
     thread = github.addThread();
     github.traffic.addFault(matcher, fault, 1);
-    await launchConnected();
+    await launchConnectedApp();
     clearRequests();
   });
 
   test('a manual refresh before the reset sends nothing', async () => {
     await advanceClock((pauseSec - 1) * SECOND);
-    await refresh();
+    await runManualSync();
 
     expect(github.traffic.requests).toEqual([]);
   });
@@ -119,10 +119,10 @@ describe.each([
 });
 
 test('deletes the token after a 401', async () => {
-  await launchConnected();
+  await launchConnectedApp();
   github.authorization.revokeAllTokens();
 
-  await refresh();
+  await runManualSync();
 
   expect(await device.keychain.readCredentials()).toBeNull();
 });

@@ -4,8 +4,8 @@ import { clearRequests, findRequests, github } from '../support/environment';
 import {
   getNotification,
   getNotifications,
-  launchConnected,
-  refresh,
+  launchConnectedApp,
+  runManualSync,
   store,
   waitForPoll,
 } from '../support/headlessApp';
@@ -40,7 +40,7 @@ test.each([
     const unusualThread = github.addThread(input);
     const ordinaryThread = github.addThread({ author: users.tomas });
 
-    await launchConnected();
+    await launchConnectedApp();
 
     expect(getNotification(unusualThread)).toMatchObject({
       title: unusualThread.subject.title,
@@ -55,7 +55,7 @@ test('skips malformed entries and stores the rest of the page', async () => {
   github.rawListingEntries = [null, { id: 7 }, { id: '8', updated_at: 'yesterday' }];
   const thread = github.addThread();
 
-  await launchConnected();
+  await launchConnectedApp();
 
   expect(getNotifications().map(item => item.id)).toEqual([thread.id]);
 });
@@ -66,7 +66,7 @@ describe('after a failed enrichment', () => {
   beforeEach(async () => {
     thread = github.addThread({ author: bots.renovate });
     github.traffic.addFault(isEnrichmentRequest, 500, 1);
-    await launchConnected();
+    await launchConnectedApp();
   });
 
   test('the thread has an unknown actor', () => {
@@ -82,10 +82,10 @@ describe('after a failed enrichment', () => {
 
 test.each([
   ['a poll', 0, waitForPoll],
-  ['pull-to-refresh', 1, refresh],
+  ['pull-to-refresh', 1, runManualSync],
 ])('%s sends %i queries for a forbidden subject', async (_name, expectedCount, runSync) => {
   github.addThread({ access: 'forbidden' });
-  await launchConnected();
+  await launchConnectedApp();
   clearRequests();
 
   await runSync();

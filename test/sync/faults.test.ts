@@ -11,8 +11,8 @@ import {
   advanceSeconds,
   getNotification,
   getNotifications,
-  launchConnected,
-  toggle,
+  launchConnectedApp,
+  toggleThread,
   waitForPoll,
 } from '../support/headlessApp';
 
@@ -20,7 +20,7 @@ test('ends a listing whose Link header forms a cycle', async () => {
   range(60).forEach(() => github.addThread());
   github.linkHeaderOverride = `<${github.apiUrl}/notifications?page=2>; rel="next"`;
 
-  await launchConnected();
+  await launchConnectedApp();
 
   expect(findRequests(LIST_REQUEST)).toHaveLength(2);
   expect(getNotifications()).toHaveLength(60);
@@ -35,7 +35,7 @@ test.each([504, 'queryAborted'])(
       fault,
     );
 
-    await launchConnected();
+    await launchConnectedApp();
 
     expect(getNotifications().filter(item => item.actorLogin === 'mara-v')).toHaveLength(20);
   },
@@ -43,10 +43,10 @@ test.each([504, 'queryAborted'])(
 
 test("does not take a captive portal's status 200 as GitHub's acceptance of a mutation", async () => {
   const thread = github.addThread();
-  await launchConnected();
+  await launchConnectedApp();
   github.traffic.addFault(MUTATION_REQUEST, 'captivePortal', 1);
 
-  await toggle(thread, 'read');
+  await toggleThread(thread, 'read');
   await advanceSeconds(5);
 
   expect(thread.unread).toBe(false);
@@ -59,7 +59,7 @@ describe.each([HOUR, -HOUR])("with the device's clock off by %i ms", offsetMs =>
 
   test('a poll finds new activity', async () => {
     const thread = github.addThread();
-    await launchConnected();
+    await launchConnectedApp();
     thread.addComment(users.tomas);
 
     await waitForPoll();
@@ -69,7 +69,7 @@ describe.each([HOUR, -HOUR])("with the device's clock off by %i ms", offsetMs =>
 
   test("a rate limit pauses sync until GitHub's reset", async () => {
     github.traffic.addFault(LIST_REQUEST, 'rateLimit', 1);
-    await launchConnected();
+    await launchConnectedApp();
     clearRequests();
 
     await advanceClock(9 * MINUTE);

@@ -12,11 +12,11 @@ import {
   advanceClock,
   advanceSeconds,
   getNotification,
-  launchConnected,
-  refresh,
-  relaunch,
+  launchConnectedApp,
+  relaunchApp,
+  runManualSync,
   store,
-  toggle,
+  toggleThread,
 } from '../support/headlessApp';
 
 let thread;
@@ -25,7 +25,7 @@ let secondThread;
 beforeEach(async () => {
   thread = github.addThread();
   secondThread = github.addThread();
-  await launchConnected();
+  await launchConnectedApp();
 });
 
 test.each([
@@ -34,15 +34,15 @@ test.each([
   ['behind a captive portal', () => github.traffic.addFault(API_REQUEST, 'captivePortal')],
 ])('sends toggles made %s in order after a relaunch', async (_name, interruptNetwork) => {
   interruptNetwork();
-  await toggle(secondThread, 'archive');
-  await toggle(thread, 'mute');
-  await toggle(thread, 'read');
+  await toggleThread(secondThread, 'archive');
+  await toggleThread(thread, 'mute');
+  await toggleThread(thread, 'read');
   await advanceSeconds(6);
   environment.terminateProcess();
   device.isOnline.set(true);
   github.traffic.clearFaults();
 
-  await relaunch();
+  await relaunchApp();
   await advanceSeconds(2);
 
   expect(getAcceptedMutations()).toEqual([
@@ -53,8 +53,8 @@ test.each([
 });
 
 test('sends at most one write per second', async () => {
-  await toggle(thread, 'read');
-  await toggle(secondThread, 'read');
+  await toggleThread(thread, 'read');
+  await toggleThread(secondThread, 'read');
   expect(getAcceptedMutations()).toHaveLength(1);
 
   await advanceSeconds(1);
@@ -62,8 +62,8 @@ test('sends at most one write per second', async () => {
   expect(getAcceptedMutations()).toHaveLength(2);
 });
 
-test('holds an archive for 5 seconds', async () => {
-  await toggle(thread, 'archive');
+test('delays an archive for 5 seconds', async () => {
+  await toggleThread(thread, 'archive');
   await advanceSeconds(4);
   expect(thread.done).toBe(false);
 
@@ -72,8 +72,8 @@ test('holds an archive for 5 seconds', async () => {
   expect(thread.done).toBe(true);
 });
 
-test('sends a held archive when the app enters the background', async () => {
-  await toggle(thread, 'archive');
+test('sends a delayed archive when the app enters the background', async () => {
+  await toggleThread(thread, 'archive');
 
   device.appStatus.set('background');
   await environment.waitUntilIdle();
@@ -83,8 +83,8 @@ test('sends a held archive when the app enters the background', async () => {
 
 test('does not cancel a queued read when the thread is marked unread', async () => {
   device.isOnline.set(false);
-  await toggle(thread, 'read');
-  await toggle(thread, 'unread');
+  await toggleThread(thread, 'read');
+  await toggleThread(thread, 'unread');
 
   device.isOnline.set(true);
   await advanceSeconds(2);
@@ -94,19 +94,19 @@ test('does not cancel a queued read when the thread is marked unread', async () 
 
 test('cancels an unsent mute with its unmute', async () => {
   device.isOnline.set(false);
-  await toggle(thread, 'mute');
+  await toggleThread(thread, 'mute');
 
-  await toggle(thread, 'unmute');
+  await toggleThread(thread, 'unmute');
 
   expect(store.getState().sync.pendingCount).toBe(0);
 });
 
 test('sends a mute that follows a mention which ended the previous mute', async () => {
-  await toggle(thread, 'mute');
+  await toggleThread(thread, 'mute');
   thread.addComment(users.tomas, '@sam-dev ping');
-  await refresh();
+  await runManualSync();
 
-  await toggle(thread, 'mute');
+  await toggleThread(thread, 'mute');
   await advanceSeconds(3);
 
   expect(thread.ignored).toBe(true);
@@ -114,10 +114,10 @@ test('sends a mute that follows a mention which ended the previous mute', async 
 
 test('sends the unmute after a mute whose response was lost', async () => {
   github.traffic.addFault(MUTATION_REQUEST, 'lostResponse', 1);
-  await toggle(thread, 'mute');
+  await toggleThread(thread, 'mute');
   expect(thread.ignored).toBe(true);
 
-  await toggle(thread, 'unmute');
+  await toggleThread(thread, 'unmute');
   await advanceSeconds(7);
 
   expect(thread.ignored).toBe(false);
@@ -133,7 +133,7 @@ test.each([
   async (name, isOnline) => {
     device.isOnline.set(isOnline);
     thread.addComment(users.tomas, '@sam-dev one more thing');
-    await toggle(thread, name);
+    await toggleThread(thread, name);
 
     device.isOnline.set(true);
     await advanceSeconds(6);
@@ -144,8 +144,8 @@ test.each([
 );
 
 test('does not let an archive dismiss a mention that arrives while it waits in the queue', async () => {
-  await toggle(secondThread, 'archive');
-  await toggle(thread, 'archive');
+  await toggleThread(secondThread, 'archive');
+  await toggleThread(thread, 'archive');
   await advanceSeconds(5);
 
   thread.addComment(users.tomas, '@sam-dev one more thing');
@@ -157,18 +157,18 @@ test('does not let an archive dismiss a mention that arrives while it waits in t
 
 test('keeps the queue after a 401 and drains it after reconnecting', async () => {
   github.traffic.addFault(MUTATION_REQUEST, 401, 1);
-  await toggle(thread, 'mute');
+  await toggleThread(thread, 'mute');
   await advanceClock(10 * MINUTE);
   expect(thread.ignored).toBe(false);
 
-  await launchConnected();
+  await launchConnectedApp();
 
   expect(thread.ignored).toBe(true);
 });
 
 test('keeps the queue during a rate limit and drains it at the reset', async () => {
   github.traffic.addFault(MUTATION_REQUEST, 'rateLimit', 1);
-  await toggle(thread, 'mute');
+  await toggleThread(thread, 'mute');
   await advanceClock(9 * MINUTE);
   expect(thread.ignored).toBe(false);
 
@@ -180,7 +180,7 @@ test('keeps the queue during a rate limit and drains it at the reset', async () 
 test('reverts after a server error and two retries', async () => {
   github.traffic.addFault(MUTATION_REQUEST, 500);
 
-  await toggle(thread, 'read');
+  await toggleThread(thread, 'read');
   await advanceSeconds(10);
 
   expect(findRequests(MUTATION_REQUEST)).toHaveLength(3);
@@ -190,8 +190,8 @@ test('reverts after a server error and two retries', async () => {
 test('reverts only the field of the refused mutation', async () => {
   github.traffic.addFault(/^PUT /, 422);
   device.isOnline.set(false);
-  await toggle(thread, 'mute');
-  await toggle(thread, 'read');
+  await toggleThread(thread, 'mute');
+  await toggleThread(thread, 'read');
 
   device.isOnline.set(true);
   await advanceSeconds(2);
@@ -202,9 +202,9 @@ test('reverts only the field of the refused mutation', async () => {
 test('archives a thread of a deleted repository', async () => {
   thread.subject.access = 'repositoryDeleted';
 
-  await toggle(thread, 'archive');
+  await toggleThread(thread, 'archive');
   await advanceSeconds(5);
-  await refresh();
+  await runManualSync();
 
   expect(findRequests(MUTATION_REQUEST).map(request => request.status)).toEqual([404]);
   expect(getNotification(thread).archived).toBe(true);

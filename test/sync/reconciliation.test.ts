@@ -5,26 +5,26 @@ import {
   advanceClock,
   advanceSeconds,
   getNotification,
-  launchConnected,
-  refresh,
-  relaunch,
+  launchConnectedApp,
+  relaunchApp,
+  runManualSync,
   startToggle,
   store,
-  toggle,
+  toggleThread,
   waitForPoll,
   waitForResponses,
 } from '../support/headlessApp';
-import { addRule, getLocation } from '../support/headlessRules';
+import { addRule, getLaneAndFilter } from '../support/headlessRules';
 
 let thread;
 
 beforeEach(async () => {
   thread = github.addThread({ author: users.viewer });
-  await launchConnected();
+  await launchConnectedApp();
 });
 
 function snoozeForOneHour() {
-  return toggle(thread, 'snooze', { until: clock.getTime() + HOUR });
+  return toggleThread(thread, 'snooze', { until: clock.getTime() + HOUR });
 }
 
 test.each([
@@ -33,7 +33,7 @@ test.each([
   ['archive', 'archived'],
 ])('keeps a %s made while a sync response is in flight', async (name, field) => {
   const releaseResponses = github.traffic.holdResponses(LIST_REQUEST);
-  const pendingRefresh = refresh();
+  const pendingRefresh = runManualSync();
   await waitForResponses(LIST_REQUEST, 2);
 
   await startToggle(thread, name);
@@ -44,10 +44,10 @@ test.each([
 });
 
 test('keeps a local unread after a full sync', async () => {
-  await toggle(thread, 'read');
-  await toggle(thread, 'unread');
+  await toggleThread(thread, 'read');
+  await toggleThread(thread, 'unread');
 
-  await refresh();
+  await runManualSync();
 
   expect(getNotification(thread).read).toBe(false);
 });
@@ -59,9 +59,9 @@ describe.each([
 ])('an archived thread, with %j,', options => {
   beforeEach(async () => {
     Object.assign(github.options, options);
-    await toggle(thread, 'archive');
+    await toggleThread(thread, 'archive');
     await advanceSeconds(5);
-    await refresh();
+    await runManualSync();
   });
 
   test('stays archived after a full sync', () => {
@@ -69,10 +69,10 @@ describe.each([
   });
 
   test('stays in Active after an unarchive and a full sync', async () => {
-    await toggle(thread, 'unarchive');
+    await toggleThread(thread, 'unarchive');
 
     await advanceClock(2 * MINUTE);
-    await refresh();
+    await runManualSync();
 
     expect(getNotification(thread).archived).toBe(false);
   });
@@ -89,7 +89,7 @@ describe.each([
 describe('a muted thread', () => {
   beforeEach(async () => {
     thread.markRead();
-    await toggle(thread, 'mute');
+    await toggleThread(thread, 'mute');
   });
 
   test('stays muted when updated_at advances with unread false', async () => {
@@ -150,7 +150,7 @@ describe('a snoozed thread', () => {
 
   test.each([
     ['offline', () => device.isOnline.set(false), () => undefined],
-    ['terminated', () => environment.terminateProcess(), relaunch],
+    ['terminated', () => environment.terminateProcess(), relaunchApp],
     [
       'suspended',
       async () => {
@@ -163,7 +163,7 @@ describe('a snoozed thread', () => {
   ])(
     'returns unread when its time passes while the app is %s',
     async (_name, interruptApp, resumeApp) => {
-      await toggle(thread, 'read');
+      await toggleThread(thread, 'read');
       await snoozeForOneHour();
       await interruptApp();
 
@@ -177,23 +177,26 @@ describe('a snoozed thread', () => {
 });
 
 test.each([
-  ['muted', () => toggle(thread, 'mute')],
+  ['muted', () => toggleThread(thread, 'mute')],
   ['snoozed', snoozeForOneHour],
-])('an alert that is %s before a sync announces it stays so', async (filter, hideThread) => {
-  await addRule('type == PullRequest', 'alert');
-  await hideThread();
+])(
+  'an alert that is %s before a sync announces it keeps that state',
+  async (filter, hideThread) => {
+    await addRule('type == PullRequest', 'alert');
+    await hideThread();
 
-  await waitForPoll();
+    await waitForPoll();
 
-  expect(getLocation(thread)).toBe(`humans/${filter}`);
-});
+    expect(getLaneAndFilter(thread)).toBe(`humans/${filter}`);
+  },
+);
 
 test('the next poll adopts a read on the web when the listing at launch failed', async () => {
   environment.terminateProcess();
   await advanceClock(HOUR);
   thread.markRead();
   github.traffic.addFault(LIST_REQUEST, 500, 1);
-  await relaunch();
+  await relaunchApp();
 
   await waitForPoll();
 

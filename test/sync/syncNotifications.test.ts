@@ -8,9 +8,9 @@ import {
   advanceClock,
   getNotification,
   getNotifications,
-  launchConnected,
-  refresh,
-  relaunch,
+  launchConnectedApp,
+  relaunchApp,
+  runManualSync,
   startLaunch,
   store,
   waitForPoll,
@@ -27,7 +27,7 @@ describe('paging', () => {
   test('stores every page', async () => {
     new ThreadGenerator(github, 1).addThreads(180);
 
-    await launchConnected();
+    await launchConnectedApp();
 
     expect(getNotifications().filter(item => item.enrichmentStatus === 'complete')).toHaveLength(
       180,
@@ -38,7 +38,7 @@ describe('paging', () => {
     addThreads(500);
     github.traffic.latencyMs = 20;
 
-    await launchConnected();
+    await launchConnectedApp();
 
     expect(github.traffic.maxInFlightCount).toBeLessThanOrEqual(8);
   });
@@ -63,7 +63,7 @@ describe('paging', () => {
     environment.terminateProcess();
     releaseResponses();
 
-    await relaunch();
+    await relaunchApp();
 
     expect(getNotifications()).toHaveLength(60);
   });
@@ -72,7 +72,7 @@ describe('paging', () => {
     const oldestThread = github.addThread();
     addThreads(520).forEach(thread => thread.markRead());
 
-    await launchConnected();
+    await launchConnectedApp();
 
     expect(getNotification(oldestThread)).toBeDefined();
     expect(store.getState().sync.isTruncated).toBe(true);
@@ -86,7 +86,7 @@ describe('paging', () => {
       oldestThread.comments.length === 0 &&
       oldestThread.addComment(users.mara);
 
-    await launchConnected();
+    await launchConnectedApp();
     await waitForPoll();
 
     expect(
@@ -106,7 +106,7 @@ describe.each([false, true])(
 
     test('costs one request and changes no thread on 304', async () => {
       addThreads(3);
-      await launchConnected();
+      await launchConnectedApp();
       const previousNotifications = getNotifications();
       clearRequests();
 
@@ -118,7 +118,7 @@ describe.each([false, true])(
 
     test('enriches only the changed thread', async () => {
       const [changedThread] = addThreads(3);
-      await launchConnected();
+      await launchConnectedApp();
       changedThread.addComment(users.tomas);
       clearRequests();
 
@@ -137,55 +137,55 @@ describe('state from GitHub', () => {
     ['archived', thread => thread.markDone()],
   ])('sets %s at a full sync', async (field, changeOnWeb) => {
     const thread = github.addThread();
-    await launchConnected();
+    await launchConnectedApp();
     changeOnWeb(thread);
 
-    await refresh();
+    await runManualSync();
 
     expect(getNotification(thread)[field]).toBe(true);
   });
 
   test('does not infer done from a listing with partial SSO results', async () => {
     const thread = github.addThread();
-    await launchConnected();
+    await launchConnectedApp();
     github.threads = [];
     github.hasPartialSsoResults = true;
 
-    await refresh();
+    await runManualSync();
 
     expect(getNotification(thread).archived).toBe(false);
   });
 
   test('does not infer done for a thread that fell between two pages', async () => {
     const threads = addThreads(60);
-    await launchConnected();
+    await launchConnectedApp();
     github.traffic.onRequest = ({ line }) =>
       SECOND_PAGE_REQUEST.test(line) && threads.at(-1).markDone();
 
-    await refresh();
+    await runManualSync();
 
     expect(getNotification(threads.at(-51)).archived).toBe(false);
   });
 
   test('clears an inferred done when the thread is listed again', async () => {
     const thread = github.addThread();
-    await launchConnected();
+    await launchConnectedApp();
     github.threads = [];
-    await refresh();
+    await runManualSync();
 
     github.threads = [thread];
-    await refresh();
+    await runManualSync();
 
     expect(getNotification(thread).archived).toBe(false);
   });
 
   test('deletes only archived threads after 6 months without activity', async () => {
     const [activeThread, archivedThread] = addThreads(2);
-    await launchConnected();
+    await launchConnectedApp();
     archivedThread.markDone();
     await advanceClock(190 * DAY);
 
-    await refresh();
+    await runManualSync();
 
     expect(getNotifications().map(item => item.id)).toEqual([activeThread.id]);
   });

@@ -1,7 +1,7 @@
 import { agents, bots, users } from '../../dev/github/accounts';
 import { addBotComments } from '../support/addBotComments';
 import { github } from '../support/environment';
-import { getNotification, launchConnected } from '../support/headlessApp';
+import { getNotification, launchConnectedApp } from '../support/headlessApp';
 
 const { mara } = users;
 
@@ -53,7 +53,7 @@ test.each([
 ])('puts %s in the lane %s', async (_name, lane, createThread) => {
   const thread = createThread();
 
-  await launchConnected();
+  await launchConnectedApp();
 
   expect(getNotification(thread).lane).toBe(lane);
 });
@@ -67,7 +67,7 @@ test("credits a Snyk pull request under a person's login to the bot snyk", async
     })
     .requestReview(mara);
 
-  await launchConnected();
+  await launchConnectedApp();
 
   expect(getNotification(thread)).toMatchObject({ lane: 'bots', actorLogin: 'snyk' });
 });

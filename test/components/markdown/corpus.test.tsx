@@ -16,7 +16,7 @@ function findShownPhrases(phrases) {
   return phrases.filter(phrase => renderedText.includes(normalizeText(phrase)));
 }
 
-function renderExpanded(source) {
+function renderExpandedMarkdown(source) {
   renderMarkdown(source);
   expandAllDetails();
   return getTextBlocks();
@@ -34,7 +34,7 @@ describe.each(Object.entries(expectedByFileName))('%s', (fileName, expected) => 
   });
 
   test('adds only the hidden text when every section is expanded', () => {
-    renderExpanded(source);
+    renderExpandedMarkdown(source);
 
     expect(findShownPhrases(allPhrases)).toEqual([...visible, ...hiddenUntilExpanded]);
   });
@@ -42,6 +42,8 @@ describe.each(Object.entries(expectedByFileName))('%s', (fileName, expected) => 
   test('renders CRLF and LF line endings identically', () => {
     const lines = source.split(/\r?\n/);
 
-    expect(renderExpanded(lines.join('\r\n'))).toEqual(renderExpanded(lines.join('\n')));
+    expect(renderExpandedMarkdown(lines.join('\r\n'))).toEqual(
+      renderExpandedMarkdown(lines.join('\n')),
+    );
   });
 });

@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { agents, bots, users } from '../../../dev/github/accounts';
 import { device, github } from '../../support/environment';
-import { press } from '../../support/renderedApp';
-import { getTimeline, getTimelineRow, launchAndOpen } from '../../support/renderedConversation';
+import { pressControl } from '../../support/renderedApp';
+import {
+  getTimeline,
+  getTimelineRow,
+  launchIntoConversation,
+} from '../../support/renderedConversation';
 import { getRow, queryRow } from '../../support/renderedInbox';
 
 describe('header', () => {
@@ -17,7 +21,7 @@ describe('header', () => {
       })
       .requestReview(users.mara);
 
-    await launchAndOpen(thread);
+    await launchIntoConversation(thread);
 
     const timeline = getTimeline();
     expect(timeline.getByRole('heading', { name: 'Retry payments' })).toBeOnTheScreen();
@@ -35,15 +39,15 @@ describe('header', () => {
   });
 
   test('opens the pull request in the browser', async () => {
-    await launchAndOpen(github.addThread({ number: 7 }));
+    await launchIntoConversation(github.addThread({ number: 7 }));
 
-    await press('Open in browser');
+    await pressControl('Open in browser');
 
     expect(device.openedUrls).toEqual([`${github.webUrl}/acme/api/pull/7`]);
   });
 
   test('says that a null body has no description', async () => {
-    await launchAndOpen(github.addThread({ body: null }));
+    await launchIntoConversation(github.addThread({ body: null }));
 
     expect(getTimeline().getByText('No description provided.')).toBeOnTheScreen();
   });
@@ -51,7 +55,7 @@ describe('header', () => {
 
 describe('timeline', () => {
   test('says that there are no comments', async () => {
-    await launchAndOpen(github.addThread());
+    await launchIntoConversation(github.addThread());
 
     expect(getTimeline().getByText('No comments yet.')).toBeOnTheScreen();
   });
@@ -62,7 +66,7 @@ describe('timeline', () => {
       .addComment(null)
       .addReview(null, { state: 'APPROVED', comments: [{ body: 'Nice.' }] });
 
-    await launchAndOpen(thread);
+    await launchIntoConversation(thread);
 
     expect(getTimeline().getAllByText('ghost')).toHaveLength(4);
   });
@@ -73,7 +77,9 @@ describe('timeline', () => {
     ['COMMENTED', /Reviewed/],
     ['DISMISSED', /Review dismissed/],
   ])('shows the verdict of a review with state %s', async (state, expectedVerdict) => {
-    await launchAndOpen(github.addThread().addReview(users.ines, { state, body: 'Done.' }));
+    await launchIntoConversation(
+      github.addThread().addReview(users.ines, { state, body: 'Done.' }),
+    );
 
     expect(getTimelineRow('ines-r')).toHaveTextContent(expectedVerdict);
   });
@@ -84,7 +90,7 @@ describe('timeline', () => {
       .addComment(agents.claude, 'I traced the callers.')
       .requestReview(users.mara);
 
-    await launchAndOpen(thread);
+    await launchIntoConversation(thread);
 
     expect(getTimelineRow('AI')).toHaveTextContent(/I traced the callers\./);
   });
@@ -92,7 +98,7 @@ describe('timeline', () => {
   test('shows the file path and the diff hunk of a review thread', async () => {
     const comment = { path: 'src/retry.ts', diffHunk: '@@ -0,0 +1 @@\n+sleep', body: 'Why?' };
 
-    await launchAndOpen(github.addThread().addReview(users.ines, { comments: [comment] }));
+    await launchIntoConversation(github.addThread().addReview(users.ines, { comments: [comment] }));
 
     expect(getTimelineRow('src/retry.ts')).toHaveTextContent(/sleep/);
   });
@@ -101,40 +107,42 @@ describe('timeline', () => {
     ['Resolved', { isResolved: true }],
     ['Outdated', { isOutdated: true }],
   ])('expands a thread that is labelled %s on a tap', async (label, threadState) => {
-    await launchAndOpen(
+    await launchIntoConversation(
       github.addThread().addReview(users.ines, { comments: [{ body: 'Why?', ...threadState }] }),
     );
 
-    await press(new RegExp(label));
+    await pressControl(new RegExp(label));
 
     expect(getTimeline().getByText('Why?')).toBeOnTheScreen();
   });
 
   test("collapses a bot's comment again on a second tap", async () => {
-    await launchAndOpen(
+    await launchIntoConversation(
       github.addThread().addComment(bots.codecov, 'Covered.').requestReview(users.mara),
     );
-    await press(/^Bot: codecov/);
+    await pressControl(/^Bot: codecov/);
 
-    await press(/codecov/);
+    await pressControl(/codecov/);
 
     expect(getTimeline().queryByText('Covered.')).toBeNull();
   });
 
   test("opens an issue's conversation from its summary", async () => {
-    await launchAndOpen(github.addThread({ type: 'Issue' }).addComment(users.ines, 'Same here.'));
+    await launchIntoConversation(
+      github.addThread({ type: 'Issue' }).addComment(users.ines, 'Same here.'),
+    );
 
-    await press('Read conversation');
+    await pressControl('Read conversation');
 
     expect(getTimeline().getByText('Same here.')).toBeOnTheScreen();
   });
 });
 
 describe('bottom bar', () => {
-  beforeEach(() => launchAndOpen(github.addThread({ title: 'Retry payments' })));
+  beforeEach(() => launchIntoConversation(github.addThread({ title: 'Retry payments' })));
 
   test('returns to the Inbox with the item unread', async () => {
-    await press('Mark as unread');
+    await pressControl('Mark as unread');
 
     expect(screen.queryByTestId('timeline-list')).toBeNull();
     expect(getRow('Retry payments')).toHaveAccessibleName(/^Unread/);
@@ -144,7 +152,7 @@ describe('bottom bar', () => {
     'returns to the Inbox without the item after %p',
     async buttonNames => {
       for (const buttonName of buttonNames) {
-        await press(buttonName);
+        await pressControl(buttonName);
       }
 
       expect(screen.queryByTestId('timeline-list')).toBeNull();

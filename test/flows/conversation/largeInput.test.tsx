@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { bots, users } from '../../../dev/github/accounts';
 import { github } from '../../support/environment';
-import { press } from '../../support/renderedApp';
+import { pressControl } from '../../support/renderedApp';
 import {
   getTimeline,
   getTimelineRow,
   getTimelineRows,
-  launchAndOpen,
+  launchIntoConversation,
   scrollRows,
 } from '../../support/renderedConversation';
 
@@ -31,7 +31,7 @@ function addReviewThread(thread, firstNumber, lastNumber) {
 test('renders a comment of 65,536 characters', async () => {
   const body = 'First words. '.padEnd(65_536, 'The limit depends on the gateway. ');
 
-  await launchAndOpen(github.addThread().addComment(users.ines, body));
+  await launchIntoConversation(github.addThread().addComment(users.ines, body));
 
   expect(getTimelineRow('ines-r')).toHaveTextContent(body.trim(), { exact: false });
 });
@@ -40,7 +40,7 @@ describe.each([
   ['500 comments', addComments],
   ['500 comments in one review thread', addReviewThread],
 ])('with %s', (_name, addPosts) => {
-  beforeEach(() => launchAndOpen(addPosts(github.addThread(), 1, 500)));
+  beforeEach(() => launchIntoConversation(addPosts(github.addThread(), 1, 500)));
 
   test('mounts only the first rows', () => {
     expect(getTimeline().getByText('Comment 1')).toBeOnTheScreen();
@@ -58,8 +58,8 @@ describe.each([
 test("keeps a bot's comment expanded after its row is recycled", async () => {
   const thread = github.addThread().addComment(bots.codecov, 'Covered.');
   range(100).forEach(() => thread.addComment(bots.vercel, 'Deployed.'));
-  await launchAndOpen(thread.requestReview(users.mara));
-  await press(/^Bot: codecov/);
+  await launchIntoConversation(thread.requestReview(users.mara));
+  await pressControl(/^Bot: codecov/);
   await scrollRows(0, 90);
   expect(getTimeline().queryByText(/Covered|Deployed/)).toBeNull();
 
@@ -71,11 +71,11 @@ test("keeps a bot's comment expanded after its row is recycled", async () => {
 describe('with 100 new comments after 400 read ones', () => {
   beforeEach(() => {
     const thread = addComments(github.addThread(), 1, 400).markRead();
-    return launchAndOpen(addComments(thread, 401, 500));
+    return launchIntoConversation(addComments(thread, 401, 500));
   });
 
   test('jumps to the first new comment', async () => {
-    await press('Jump to 100 new comments');
+    await pressControl('Jump to 100 new comments');
 
     expect(await getTimeline().findByText('Comment 401')).toBeOnTheScreen();
   });

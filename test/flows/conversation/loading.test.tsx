@@ -8,9 +8,9 @@ import {
 import { device, github } from '../../support/environment';
 import {
   answerDeviceCode,
-  launch,
-  launchConnected,
-  press,
+  launchApp,
+  launchConnectedApp,
+  pressControl,
   setOnline,
 } from '../../support/renderedApp';
 import { getTimeline, refreshConversation } from '../../support/renderedConversation';
@@ -23,7 +23,7 @@ let thread;
 
 beforeEach(async () => {
   thread = github.addThread({ title: TITLE, checks: 'SUCCESS' }).addComment(users.ines, COMMENT);
-  await launchConnected();
+  await launchConnectedApp();
 });
 
 describe('without a cached conversation', () => {
@@ -75,7 +75,7 @@ describe('without a cached conversation', () => {
     github.traffic.addFault(CONVERSATION_REQUEST, 500, 1);
     await openRow(TITLE);
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(getTimeline().getByText(COMMENT)).toBeOnTheScreen();
   });
@@ -93,7 +93,7 @@ describe('without a cached conversation', () => {
   test('loads after an expired session is reconnected', async () => {
     github.authorization.revokeAllTokens();
     await openRow(TITLE);
-    await press('Reconnect');
+    await pressControl('Reconnect');
 
     await answerDeviceCode('approved');
 
@@ -122,7 +122,7 @@ describe('without a cached conversation', () => {
 describe('with a cached conversation', () => {
   beforeEach(async () => {
     await openRow(TITLE);
-    await press('Back');
+    await pressControl('Back');
   });
 
   test('shows it before any response', async () => {
@@ -135,7 +135,7 @@ describe('with a cached conversation', () => {
 
   test('shows it offline after a relaunch', async () => {
     await setOnline(false);
-    await launch();
+    await launchApp();
 
     await openRow(TITLE);
 

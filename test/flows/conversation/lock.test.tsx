@@ -3,13 +3,17 @@ import { github, MINUTE } from '../../support/environment';
 import { advanceClock } from '../../support/renderedApp';
 import { getTimelineRow } from '../../support/renderedConversation';
 import { openRow } from '../../support/renderedInbox';
-import { launchAndUnlock, lockAndFailPrompt, retryAndPassPrompt } from '../../support/renderedLock';
+import {
+  launchAndUnlockApp,
+  lockAndFailPrompt,
+  retryAndPassPrompt,
+} from '../../support/renderedLock';
 
 let thread;
 
 beforeEach(async () => {
   thread = github.addThread();
-  await launchAndUnlock();
+  await launchAndUnlockApp();
   await openRow(thread.subject.title);
   await lockAndFailPrompt();
   thread.addComment(users.ines, 'Posted during the lock.');

@@ -1,7 +1,7 @@
 import { users } from '../../../dev/github/accounts';
 import { CONVERSATION_REQUEST } from '../../../dev/github/requestMatchers';
 import { github, MINUTE } from '../../support/environment';
-import { advanceClock, launch, launchConnected, setOnline } from '../../support/renderedApp';
+import { advanceClock, launchApp, launchConnectedApp, setOnline } from '../../support/renderedApp';
 import {
   getTimeline,
   getTimelineRow,
@@ -20,7 +20,7 @@ beforeEach(async () => {
     .addComment(users.ines, 'Read on GitHub.')
     .markRead()
     .addComment(users.tomas, 'Posted before the visit.');
-  await launchConnected();
+  await launchConnectedApp();
   await openRow(TITLE);
 });
 
@@ -49,7 +49,7 @@ test('does not mark a seen comment as new at the next visit', async () => {
 
 test('remembers the seen comments after an offline relaunch', async () => {
   await setOnline(false);
-  await launch();
+  await launchApp();
 
   await openRow(TITLE);
 

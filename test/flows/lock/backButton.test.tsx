@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
-import { perform, press } from '../../support/renderedApp';
-import { launchAndUnlock, lockAndFailPrompt, retryAndPassPrompt } from '../../support/renderedLock';
+import { pressControl, runAction } from '../../support/renderedApp';
+import {
+  launchAndUnlockApp,
+  lockAndFailPrompt,
+  retryAndPassPrompt,
+} from '../../support/renderedLock';
 
 /** Returns a function that presses Android's back button, whose newest handler runs first. */
 function simulateBackButton() {
@@ -11,7 +15,7 @@ function simulateBackButton() {
     handlers.add(handler);
     return { remove: () => handlers.delete(handler) };
   });
-  return () => perform(() => [...handlers].reverse().some(handler => handler()));
+  return () => runAction(() => [...handlers].reverse().some(handler => handler()));
 }
 
 describe('Android’s back button on the lock screen', () => {
@@ -20,9 +24,9 @@ describe('Android’s back button on the lock screen', () => {
   beforeEach(async () => {
     const pressBackButton = simulateBackButton();
     exitApp = jest.spyOn(BackHandler, 'exitApp').mockClear();
-    await launchAndUnlock();
-    await press('Settings');
-    await press(/^Lock after/);
+    await launchAndUnlockApp();
+    await pressControl('Settings');
+    await pressControl(/^Lock after/);
     await lockAndFailPrompt();
     await pressBackButton();
   });

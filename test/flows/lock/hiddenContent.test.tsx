@@ -4,9 +4,19 @@ import { getStore } from '../../../src/store/createStore';
 import { showToast } from '../../../src/store/toast/toastThunks';
 import { device, github, MINUTE } from '../../support/environment';
 import { expireSession, getTokenInput } from '../../support/renderedAccount';
-import { advanceClock, perform, press, services, setAppStatus } from '../../support/renderedApp';
+import {
+  advanceClock,
+  pressControl,
+  runAction,
+  services,
+  setAppStatus,
+} from '../../support/renderedApp';
 import { queryInbox } from '../../support/renderedInbox';
-import { launchAndUnlock, lockAndFailPrompt, retryAndPassPrompt } from '../../support/renderedLock';
+import {
+  launchAndUnlockApp,
+  lockAndFailPrompt,
+  retryAndPassPrompt,
+} from '../../support/renderedLock';
 
 const TITLE = 'Retry payments';
 
@@ -15,11 +25,11 @@ beforeEach(() => {
 });
 
 function dispatchToast(kind, message) {
-  return perform(() => getStore(services).dispatch(showToast(kind, message)));
+  return runAction(() => getStore(services).dispatch(showToast(kind, message)));
 }
 
 describe('with a timeout of immediately', () => {
-  beforeEach(() => launchAndUnlock());
+  beforeEach(() => launchAndUnlockApp());
 
   test('an inactive app does not lock', async () => {
     await setAppStatus('inactive');
@@ -28,7 +38,7 @@ describe('with a timeout of immediately', () => {
   });
 
   test('an open sheet is hidden until the unlock', async () => {
-    await press(/^Filter: /);
+    await pressControl(/^Filter: /);
     await lockAndFailPrompt();
     expect(screen.queryByRole('radio', { name: /^Snoozed/ })).toBeNull();
 
@@ -39,9 +49,9 @@ describe('with a timeout of immediately', () => {
 
   test('the unlock returns to the same screen and its draft', async () => {
     await expireSession();
-    await press('Session expired – reconnect');
-    await press('Use a personal access token');
-    await perform(() => fireEvent.changeText(getTokenInput(), 'ghp_draft'));
+    await pressControl('Session expired – reconnect');
+    await pressControl('Use a personal access token');
+    await runAction(() => fireEvent.changeText(getTokenInput(), 'ghp_draft'));
     await lockAndFailPrompt();
 
     await retryAndPassPrompt();

@@ -2,9 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { device, github } from '../../support/environment';
 import { storeLockedAccount } from '../../support/storeLockedAccount';
 import { confirmDisconnect, expireSession, queryWelcome } from '../../support/renderedAccount';
-import { launch, setAppStatus } from '../../support/renderedApp';
+import { launchApp, setAppStatus } from '../../support/renderedApp';
 import { getRow } from '../../support/renderedInbox';
-import { launchAndUnlock, queryLockScreen, retryAndPassPrompt } from '../../support/renderedLock';
+import {
+  launchAndUnlockApp,
+  queryLockScreen,
+  retryAndPassPrompt,
+} from '../../support/renderedLock';
 
 const TITLE = 'Retry payments';
 
@@ -16,7 +20,7 @@ describe('at launch', () => {
   beforeEach(() => storeLockedAccount());
 
   test('one prompt opens the inbox', async () => {
-    await launch();
+    await launchApp();
 
     expect(device.biometrics.promptCount).toBe(1);
     expect(getRow(TITLE)).toBeVisible();
@@ -25,7 +29,7 @@ describe('at launch', () => {
   test('the inactive and active transitions of a failed prompt cause no second prompt', async () => {
     device.biometrics.result.set('failure');
 
-    await launch();
+    await launchApp();
 
     expect(device.biometrics.promptCount).toBe(1);
     expect(queryLockScreen()).toBeVisible();
@@ -33,7 +37,7 @@ describe('at launch', () => {
 
   test('a canceled prompt does not sign out', async () => {
     device.biometrics.result.set('failure');
-    await launch();
+    await launchApp();
 
     await retryAndPassPrompt();
 
@@ -42,7 +46,7 @@ describe('at launch', () => {
 
   test('the prompt waits until the app is active', async () => {
     device.appStatus.set('background');
-    await launch();
+    await launchApp();
     expect(device.biometrics.promptCount).toBe(0);
 
     await setAppStatus('active');
@@ -54,14 +58,14 @@ describe('at launch', () => {
     device.keychain.isAvailable = false;
     device.biometrics.result.set('failure');
 
-    await launch();
+    await launchApp();
 
     expect(queryLockScreen()).toBeVisible();
   });
 
   test('a disconnect is available after the biometrics are removed', async () => {
     device.biometrics.result.set('notEnrolled');
-    await launch();
+    await launchApp();
     expect(screen.getByText(/unlock aren’t available/)).toBeVisible();
 
     await confirmDisconnect();
@@ -73,10 +77,10 @@ describe('at launch', () => {
 
 describe('after a 401 has cleared the token', () => {
   beforeEach(async () => {
-    await launchAndUnlock();
+    await launchAndUnlockApp();
     await expireSession();
     device.biometrics.result.set('failure');
-    await launch();
+    await launchApp();
   });
 
   test('a relaunch still needs authentication', async () => {

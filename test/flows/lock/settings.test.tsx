@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { device } from '../../support/environment';
-import { launchConnected, press, setAppStatus } from '../../support/renderedApp';
-import { backgroundAndReturn, launchAndUnlock, queryLockScreen } from '../../support/renderedLock';
+import { launchConnectedApp, pressControl, setAppStatus } from '../../support/renderedApp';
+import {
+  launchAndUnlockApp,
+  queryLockScreen,
+  suspendAndResumeApp,
+} from '../../support/renderedLock';
 
 function getLockSwitch() {
   return screen.getByRole('switch', { name: 'Biometric lock' });
@@ -15,11 +19,11 @@ test.each([
 ])(
   'with wasOn=$wasOn, a prompt’s $result leaves isOn=$isOn and the $item item',
   async ({ wasOn, result, isOn, item }) => {
-    await (wasOn ? launchAndUnlock() : launchConnected());
-    await press('Settings');
+    await (wasOn ? launchAndUnlockApp() : launchConnectedApp());
+    await pressControl('Settings');
     device.biometrics.result.set(result);
 
-    await press('Biometric lock', 'switch');
+    await pressControl('Biometric lock', 'switch');
 
     expect(screen.getByRole('switch', { name: 'Biometric lock', checked: isOn })).toBeOnTheScreen();
     expect(await device.keychain.listItems()).toEqual([item]);
@@ -27,22 +31,22 @@ test.each([
 );
 
 test('reports a keychain failure and leaves the lock off', async () => {
-  await launchConnected();
-  await press('Settings');
+  await launchConnectedApp();
+  await pressControl('Settings');
   device.keychain.isAvailable = false;
 
-  await press('Biometric lock', 'switch');
+  await pressControl('Biometric lock', 'switch');
 
   expect(getLockSwitch()).not.toBeChecked();
   expect(screen.getByText(/^Couldn’t change the lock/)).toBeOnTheScreen();
 });
 
 test('locks when the user leaves the app during the prompt that turns the lock off', async () => {
-  await launchAndUnlock();
-  await press('Settings');
+  await launchAndUnlockApp();
+  await pressControl('Settings');
   device.biometrics.result.set('failure');
   device.biometrics.onPrompt = () => device.appStatus.set('background');
-  await press('Biometric lock', 'switch');
+  await pressControl('Biometric lock', 'switch');
 
   await setAppStatus('active');
 
@@ -52,8 +56,8 @@ test('locks when the user leaves the app during the prompt that turns the lock o
 describe('with no biometrics enrolled', () => {
   beforeEach(async () => {
     device.biometrics.result.set('notEnrolled');
-    await launchConnected();
-    await press('Settings');
+    await launchConnectedApp();
+    await pressControl('Settings');
   });
 
   test('the switch is disabled with an explanation', () => {
@@ -64,7 +68,7 @@ describe('with no biometrics enrolled', () => {
   test('the switch is enabled after an enrollment in the system’s settings', async () => {
     device.biometrics.result.set('success');
 
-    await backgroundAndReturn();
+    await suspendAndResumeApp();
 
     expect(getLockSwitch()).toBeEnabled();
   });

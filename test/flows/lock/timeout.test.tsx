@@ -2,7 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { clock, device, github, HOUR, MINUTE, SECOND } from '../../support/environment';
 import { setAppStatus } from '../../support/renderedApp';
 import { queryInbox } from '../../support/renderedInbox';
-import { backgroundAndReturn, launchAndUnlock, queryLockScreen } from '../../support/renderedLock';
+import {
+  launchAndUnlockApp,
+  queryLockScreen,
+  suspendAndResumeApp,
+} from '../../support/renderedLock';
 
 const TITLE = 'Retry payments';
 
@@ -20,9 +24,9 @@ describe('on a return from the background', () => {
   ])(
     '$elapsedSec s with a timeout of $timeoutSec s needs $promptCount prompts',
     async ({ timeoutSec, elapsedSec, promptCount }) => {
-      await launchAndUnlock(timeoutSec);
+      await launchAndUnlockApp(timeoutSec);
 
-      await backgroundAndReturn(elapsedSec * SECOND);
+      await suspendAndResumeApp(elapsedSec * SECOND);
 
       expect(device.biometrics.promptCount).toBe(promptCount);
       expect(queryInbox()).toBeVisible();
@@ -30,7 +34,7 @@ describe('on a return from the background', () => {
   );
 
   test('the content is hidden before the app is active again', async () => {
-    await launchAndUnlock(300);
+    await launchAndUnlockApp(300);
 
     await setAppStatus('background');
 
@@ -38,7 +42,7 @@ describe('on a return from the background', () => {
   });
 
   test('a clock that was set backwards locks', async () => {
-    await launchAndUnlock(300);
+    await launchAndUnlockApp(300);
     device.biometrics.result.set('failure');
     await setAppStatus('background');
     clock.offsetMs = -SECOND;
@@ -49,11 +53,11 @@ describe('on a return from the background', () => {
   });
 
   test('a locked app gets no new timeout', async () => {
-    await launchAndUnlock(60);
+    await launchAndUnlockApp(60);
     device.biometrics.result.set('failure');
-    await backgroundAndReturn(MINUTE);
+    await suspendAndResumeApp(MINUTE);
 
-    await backgroundAndReturn(SECOND);
+    await suspendAndResumeApp(SECOND);
 
     expect(queryLockScreen()).toBeVisible();
   });
@@ -61,10 +65,10 @@ describe('on a return from the background', () => {
   test.each(['success', 'failure'])(
     'a passcode screen that ends in %s causes no second prompt',
     async result => {
-      await launchAndUnlock();
+      await launchAndUnlockApp();
       device.biometrics.result.set(result);
       device.biometrics.onPrompt = () => device.appStatus.set('background');
-      await backgroundAndReturn();
+      await suspendAndResumeApp();
 
       await setAppStatus('active');
 
@@ -73,13 +77,13 @@ describe('on a return from the background', () => {
   );
 
   test('a prompt that succeeded in the background does not unlock a later return', async () => {
-    await launchAndUnlock();
+    await launchAndUnlockApp();
     device.biometrics.onPrompt = () => device.appStatus.set('background');
-    await backgroundAndReturn();
+    await suspendAndResumeApp();
     device.biometrics.onPrompt = null;
     device.biometrics.result.set('failure');
 
-    await backgroundAndReturn(HOUR);
+    await suspendAndResumeApp(HOUR);
 
     expect(queryLockScreen()).toBeVisible();
   });

@@ -96,7 +96,7 @@ test('ignores a dismissal', async () => {
   expect(pressListener).not.toHaveBeenCalled();
 });
 
-test('holds a press until there is a subscriber', async () => {
+test('buffers a press until there is a subscriber', async () => {
   await emitEvent(EventType.PRESS, FIRST_NOTIFICATION);
 
   notifier.subscribeToPresses(pressListener);

@@ -55,7 +55,7 @@ test.each(['E_AUTH_CANCELED', 'E_AUTH_ERROR', 'E_BIOMETRIC_LOCKOUT'])(
   },
 );
 
-test('passes a storage error on', async () => {
+test('rethrows a storage error', async () => {
   const error = rejectRead('E_STORAGE_ACCESS_ERROR');
 
   await expect(systemKeychain.readItem('protected')).rejects.toBe(error);

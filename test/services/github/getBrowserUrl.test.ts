@@ -1,7 +1,7 @@
 import { users } from '../../../dev/github/accounts';
 import { getBrowserUrl } from '../../../src/services/github/getBrowserUrl';
 import { github } from '../../support/environment';
-import { getNotification, launchConnected } from '../../support/headlessApp';
+import { getNotification, launchConnectedApp } from '../../support/headlessApp';
 
 test.each([
   [{ type: 'PullRequest' }, '/pull/7'],
@@ -24,7 +24,7 @@ test.each([
 ])('maps %j to the repository path %j', async (input, expectedPath) => {
   const thread = github.addThread({ number: 7, ...input });
 
-  await launchConnected();
+  await launchConnectedApp();
 
   expect(getBrowserUrl(getNotification(thread), github.webUrl)).toBe(
     `${github.webUrl}/acme/api${expectedPath}`,
@@ -34,7 +34,7 @@ test.each([
 test('links to the latest comment', async () => {
   const thread = github.addThread({ type: 'Issue', number: 7 }).addComment(users.mara);
 
-  await launchConnected();
+  await launchConnectedApp();
 
   expect(getBrowserUrl(getNotification(thread), github.webUrl)).toBe(
     `${github.webUrl}/acme/api/issues/7#issuecomment-${thread.comments[0].id}`,

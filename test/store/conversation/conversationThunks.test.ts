@@ -7,9 +7,9 @@ import { stopSession } from '../../../src/store/session/startSession';
 import { clearRequests, DAY, environment, findRequests, github } from '../../support/environment';
 import {
   advanceClock,
-  launchConnected,
-  refresh,
-  relaunch,
+  launchConnectedApp,
+  relaunchApp,
+  runManualSync,
   store,
   waitForResponses,
 } from '../../support/headlessApp';
@@ -47,7 +47,7 @@ describe('requestConversation', () => {
 
   test('sends all of its requests before the first response', async () => {
     const thread = github.addThread();
-    await launchConnected();
+    await launchConnectedApp();
     clearRequests();
     const releaseResponses = github.traffic.holdResponses(API_REQUEST);
 
@@ -81,7 +81,7 @@ describe('requestConversation', () => {
 
   test('takes only the page number from a Link header', async () => {
     const thread = github.addThread();
-    await launchConnected();
+    await launchConnectedApp();
     github.linkHeaderOverride = `<${github.apiUrl}/elsewhere?page=2>; rel="next"`;
 
     await startConversationRequest(thread);
@@ -132,10 +132,10 @@ describe('requestConversation', () => {
 
   test('reports a 404 as a missing scope when the token lacks repo', async () => {
     const thread = github.addThread();
-    await launchConnected();
+    await launchConnectedApp();
     const account = await readAccount(environment.connection);
     await replaceAccount(environment.connection, { ...account, scopes: ['notifications'] });
-    await relaunch();
+    await relaunchApp();
     github.traffic.addFault(/\/repos\//, 404);
 
     const { failure } = await startConversationRequest(thread);
@@ -176,7 +176,7 @@ describe('cacheConversation', () => {
     archivedThread.markDone();
     await advanceClock(190 * DAY);
 
-    await refresh();
+    await runManualSync();
 
     expect(await readCachedThreadIds()).toEqual([activeThread.id]);
   });

@@ -1,7 +1,7 @@
 import { storeConnectedAccount } from '../../../dev/services/storeConnectedAccount';
 import { selectIsLocked } from '../../../src/store/lock/lockSlice';
 import { device, environment, github } from '../../support/environment';
-import { relaunch, store } from '../../support/headlessApp';
+import { relaunchApp, store } from '../../support/headlessApp';
 import { storeLockedAccount } from '../../support/storeLockedAccount';
 
 beforeEach(() => {
@@ -11,7 +11,7 @@ beforeEach(() => {
 test('with the lock on, a launch stays locked with no prompt, request or session', async () => {
   await storeLockedAccount();
 
-  await relaunch();
+  await relaunchApp();
 
   expect(selectIsLocked(store.getState())).toBe(true);
   expect(device.biometrics.promptCount).toBe(0);
@@ -22,7 +22,7 @@ test('with the lock on, a launch stays locked with no prompt, request or session
 test('a keychain that was unavailable in the background does not sign out', async () => {
   await storeConnectedAccount(environment);
   device.keychain.isAvailable = false;
-  await relaunch();
+  await relaunchApp();
   device.keychain.isAvailable = true;
 
   device.appStatus.set('active');
@@ -35,7 +35,7 @@ test('deletes the keychain items of an earlier installation', async () => {
   await device.keychain.writeItem('standard', '{"accessToken":"gho_old"}');
   await device.keychain.writeItem('protected', '{"accessToken":"gho_old"}');
 
-  await relaunch();
+  await relaunchApp();
 
   expect(await device.keychain.listItems()).toEqual([]);
 });

@@ -10,8 +10,8 @@ import {
   advanceClock,
   createStandaloneClient,
   getNotifications,
-  launchConnected,
-  refresh,
+  launchConnectedApp,
+  runManualSync,
   store,
 } from '../../support/headlessApp';
 import { exportDatabaseBytes, getStoredSettings } from '../../support/storedData';
@@ -26,12 +26,12 @@ test('no token is in the database, the settings, the store or the logs', async (
   // Warnings and errors already fail every test.
   const logSpies = ['log', 'info', 'debug'].map(method => jest.spyOn(console, method));
   github.addThread();
-  expect(await launchConnected()).toMatch(ANY_TOKEN);
+  expect(await launchConnectedApp()).toMatch(ANY_TOKEN);
   await store.dispatch(saveSettings({ appearance: 'dark' }));
   await advanceClock(8 * HOUR);
   github.traffic.addFault(API_REQUEST, 'connectionReset');
 
-  await refresh();
+  await runManualSync();
 
   expect((await exportDatabaseBytes()).toString('latin1')).not.toMatch(ANY_TOKEN);
   expect(getStoredSettings().join()).not.toMatch(ANY_TOKEN);
@@ -69,7 +69,7 @@ describe('a server at another origin', () => {
     github.addThread();
     github.linkHeaderOverride = `<${otherOrigin.apiUrl}/notifications?page=2>; rel="next"`;
 
-    await launchConnected();
+    await launchConnectedApp();
 
     expect(findRequests(/&page=2/)).not.toEqual([]);
     expect(otherOrigin.traffic.requests).toEqual([]);
@@ -87,7 +87,7 @@ describe('a server at another origin', () => {
         { id: '1', updated_at: new Date(clock.getTime()).toISOString(), subject },
       ];
 
-      await launchConnected();
+      await launchConnectedApp();
 
       expect(getNotifications()).toHaveLength(1);
       expect(otherOrigin.traffic.requests).toEqual([]);

@@ -17,11 +17,11 @@ import {
   advanceSeconds,
   createStandaloneClient,
   getNotification,
-  launchConnected,
-  refresh,
-  relaunch,
+  launchConnectedApp,
+  relaunchApp,
+  runManualSync,
   store,
-  toggle,
+  toggleThread,
   waitForResponses,
 } from '../../support/headlessApp';
 import { storeLockedAccount } from '../../support/storeLockedAccount';
@@ -42,7 +42,7 @@ async function isStoredTokenValid() {
 }
 
 test('refreshes a token before its expiry', async () => {
-  await launchConnected();
+  await launchConnectedApp();
 
   await advanceClock(8 * HOUR - MINUTE);
 
@@ -66,7 +66,7 @@ test('two concurrent 401s cause one refresh', async () => {
 });
 
 test('a late 401 for an old token does not end a new session', async () => {
-  await launchConnected();
+  await launchConnectedApp();
   github.authorization.revokeAllTokens();
   clearRequests();
   const releaseResponses = github.traffic.holdResponses(isUnauthorizedRequest);
@@ -87,10 +87,10 @@ test.each([
   ['GitHub refuses the refresh token', () => github.authorization.revokeAllTokens()],
   ['the refreshed token gets a 401 too', () => github.traffic.addFault(LIST_REQUEST, 401)],
 ])('expires the session when %s', async (_description, changeServer) => {
-  await launchConnected();
+  await launchConnectedApp();
   changeServer();
 
-  await refresh();
+  await runManualSync();
 
   expect(findRequests(TOKEN_REQUEST)).toHaveLength(1);
   expect(getSessionStatus()).toBe('expired');
@@ -101,11 +101,11 @@ test.each(['connectionReset', 503, 404])(
   'keeps the session and its queue when the refresh fails with %s',
   async fault => {
     const thread = github.addThread();
-    await launchConnected();
+    await launchConnectedApp();
     github.traffic.addFault(/^PATCH /, 401);
     github.traffic.addFault(TOKEN_REQUEST, fault);
 
-    await toggle(thread, 'read');
+    await toggleThread(thread, 'read');
     await advanceSeconds(4);
 
     expect(findRequests(TOKEN_REQUEST)).toHaveLength(1);
@@ -115,7 +115,7 @@ test.each(['connectionReset', 503, 404])(
 );
 
 test('retries a failed keychain write when the app enters the background', async () => {
-  await launchConnected();
+  await launchConnectedApp();
   device.keychain.isAvailable = false;
   await advanceClock(8 * HOUR);
   device.keychain.isAvailable = true;
@@ -130,23 +130,23 @@ test('retries a failed keychain write when the app enters the background', async
 describe('with the lock on and a keychain that prompts on a write', () => {
   beforeEach(async () => {
     await storeLockedAccount();
-    await relaunch();
-    await unlockAndWait();
+    await relaunchApp();
+    await runUnlock();
     device.keychain.promptsOnProtectedWrite = true;
     device.biometrics.promptCount = 0;
   });
 
-  async function unlockAndWait() {
+  async function runUnlock() {
     device.appStatus.set('active');
     await store.dispatch(unlockApp());
     await environment.waitUntilIdle();
   }
 
-  test('a sync in the background neither prompts nor spends the refresh token', async () => {
+  test('a sync in the background neither prompts nor redeems the refresh token', async () => {
     device.appStatus.set('background');
     await advanceClock(8 * HOUR);
 
-    await refresh();
+    await runManualSync();
 
     expect(device.biometrics.promptCount).toBe(0);
     expect(findRequests(TOKEN_REQUEST)).toEqual([]);
@@ -158,7 +158,7 @@ describe('with the lock on and a keychain that prompts on a write', () => {
     await advanceClock(8 * HOUR);
     const thread = github.addThread({ title: 'New thread' });
 
-    await unlockAndWait();
+    await runUnlock();
 
     expect(await isStoredTokenValid()).toBe(true);
     expect(getNotification(thread).title).toBe('New thread');
@@ -171,7 +171,7 @@ describe('with the lock on and a keychain that prompts on a write', () => {
     device.appStatus.set('background');
     device.biometrics.result.set('success');
 
-    await unlockAndWait();
+    await runUnlock();
 
     expect(await isStoredTokenValid()).toBe(true);
   });

@@ -5,10 +5,10 @@ import { saveSettings } from '../../../src/store/settings/settingsThunks';
 import { refreshInbox } from '../../../src/store/sync/refreshInbox';
 import { clearRequests, device, environment, github } from '../../support/environment';
 import {
-  launchConnected,
-  relaunch,
+  launchConnectedApp,
+  relaunchApp,
   store,
-  toggle,
+  toggleThread,
   waitForResponses,
 } from '../../support/headlessApp';
 import { exportDatabaseBytes, getStoredSettings, getTableNames } from '../../support/storedData';
@@ -22,11 +22,11 @@ beforeEach(async () => {
   for (let index = 0; index < 40; index++) {
     github.addThread({ title: 'Confidential title', repo: 'acme/confidential' });
   }
-  accessToken = await launchConnected();
+  accessToken = await launchConnectedApp();
   await store.dispatch(saveSettings({ appearance: 'dark' }));
 });
 
-async function disconnect() {
+async function runDisconnect() {
   await store.dispatch(disconnectAccount());
   await environment.waitUntilIdle();
 }
@@ -39,7 +39,7 @@ async function findRowTexts() {
 test('leaves no row text in the bytes of the database', async () => {
   expect(await findRowTexts()).toEqual(ROW_TEXTS);
 
-  await disconnect();
+  await runDisconnect();
 
   expect(await findRowTexts()).toEqual([]);
 });
@@ -48,20 +48,20 @@ test('drops a table that the migrations do not name, without deleting the file',
   environment.sqliteDatabase.exec('CREATE TABLE "other ""table" (value TEXT)');
   const deleteFile = jest.spyOn(environment.connection, 'deleteFile');
 
-  await disconnect();
+  await runDisconnect();
 
   expect(getTableNames()).toEqual([]);
   expect(deleteFile).not.toHaveBeenCalled();
 });
 
 test('clears the settings', async () => {
-  await disconnect();
+  await runDisconnect();
 
   expect(getStoredSettings()).toEqual([]);
 });
 
 test('clears the image cache', async () => {
-  await disconnect();
+  await runDisconnect();
 
   expect(device.imageCache.clearCount).toBe(1);
 });
@@ -69,7 +69,7 @@ test('clears the image cache', async () => {
 test('removes the delivered notifications', async () => {
   await device.alertNotifier.showNotification({ title: 'Confidential title' });
 
-  await disconnect();
+  await runDisconnect();
 
   expect(device.alertNotifier.delivered.get()).toEqual([]);
 });
@@ -77,15 +77,15 @@ test('removes the delivered notifications', async () => {
 test('unregisters the background task', async () => {
   await device.backgroundScheduler.registerTask();
 
-  await disconnect();
+  await runDisconnect();
 
   expect(device.backgroundScheduler.isRegistered).toBe(false);
 });
 
 test('resets every slice', async () => {
-  await toggle(github.threads[0], 'archive');
+  await toggleThread(github.threads[0], 'archive');
 
-  await disconnect();
+  await runDisconnect();
 
   expect(store.getState()).toEqual({
     ...rootReducer(undefined, { type: 'initialize' }),
@@ -96,7 +96,7 @@ test('resets every slice', async () => {
 test('revokes the access token and the refresh token', async () => {
   const { refreshToken } = await device.keychain.readCredentials();
 
-  await disconnect();
+  await runDisconnect();
 
   expect(github.authorization.getScopes(accessToken)).toBeNull();
   expect(github.authorization.redeemRefreshToken(refreshToken)).toBeNull();
@@ -133,7 +133,7 @@ test.each([
 test('a failing step does not skip the later ones', async () => {
   device.keychain.isAvailable = false;
 
-  await disconnect();
+  await runDisconnect();
 
   expect(await findRowTexts()).toEqual([]);
   expect(device.imageCache.clearCount).toBe(1);
@@ -141,9 +141,9 @@ test('a failing step does not skip the later ones', async () => {
 
 test('the next launch repeats a step that failed', async () => {
   jest.spyOn(device.imageCache, 'clearImages').mockRejectedValueOnce(new Error('No activity.'));
-  await disconnect();
+  await runDisconnect();
 
-  await relaunch();
+  await relaunchApp();
 
   expect(device.imageCache.clearCount).toBe(1);
   expect(getStoredSettings()).toEqual([]);
@@ -158,7 +158,7 @@ test.each(['BEGIN', 'DROP TABLE', 'COMMIT', 'VACUUM'])(
     environment.onStatement = null;
     expect(await findRowTexts()).toContain('Confidential title');
 
-    await relaunch();
+    await relaunchApp();
 
     expect(store.getState().session.status).toBe('signedOut');
     expect(await findRowTexts()).toEqual([]);

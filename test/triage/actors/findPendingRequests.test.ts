@@ -1,7 +1,12 @@
 import { users } from '../../../dev/github/accounts';
 import { addBotComments } from '../../support/addBotComments';
 import { github } from '../../support/environment';
-import { getNotification, launchConnected, refresh, waitForPoll } from '../../support/headlessApp';
+import {
+  getNotification,
+  launchConnectedApp,
+  runManualSync,
+  waitForPoll,
+} from '../../support/headlessApp';
 
 const { viewer, tomas } = users;
 
@@ -42,7 +47,7 @@ describe('a pending human request', () => {
   ])('keeps a %s in Humans after three bots comment', async (_name, createRequest) => {
     const thread = addBotComments(createRequest());
 
-    await launchConnected();
+    await launchConnectedApp();
 
     expect(getNotification(thread)).toMatchObject({ lane: 'humans', actorLogin: 'tomas-k' });
   });
@@ -50,59 +55,59 @@ describe('a pending human request', () => {
   test('is found behind 40 bot comments at the first sync', async () => {
     const thread = addBotComments(github.addThread().addComment(tomas, '@sam-dev ping'), 40);
 
-    await launchConnected();
+    await launchConnectedApp();
 
     expect(getNotification(thread).lane).toBe('humans');
   });
 
   test('is kept after later comments push it out of the fetched window', async () => {
     const thread = github.addThread().addComment(tomas, '@sam-dev ping');
-    await launchConnected();
+    await launchConnectedApp();
 
     addBotComments(thread, 120);
-    await refresh();
+    await runManualSync();
 
     expect(getNotification(thread).lane).toBe('humans');
   });
 
   test('is kept after the thread is read', async () => {
     const thread = github.addThread().addComment(tomas, '@sam-dev ping');
-    await launchConnected();
+    await launchConnectedApp();
 
     addBotComments(thread.markRead());
-    await refresh();
+    await runManualSync();
 
     expect(getNotification(thread).lane).toBe('humans');
   });
 
   test('is found behind many bot comments that were read on the web before the sync', async () => {
     const thread = github.addThread();
-    await launchConnected();
+    await launchConnectedApp();
 
     addBotComments(thread.addComment(tomas, '@sam-dev ping'), 12).markRead();
-    await refresh();
+    await runManualSync();
 
     expect(getNotification(thread).lane).toBe('humans');
   });
 
   test("is found in a reply to a discussion's old comment", async () => {
     const thread = addBotComments(github.addThread({ type: 'Discussion' }), 8);
-    await launchConnected();
+    await launchConnectedApp();
 
     thread.addDiscussionReply(0, tomas, '@sam-dev ping');
-    await refresh();
+    await runManualSync();
 
     expect(getNotification(thread).lane).toBe('humans');
   });
 
   test("does not return when the viewer's answer leaves the fetched window", async () => {
     const thread = github.addThread({ body: 'cc @sam-dev' });
-    await launchConnected();
+    await launchConnectedApp();
     addBotComments(thread.addComment(viewer), 6);
-    await refresh();
+    await runManualSync();
 
     addBotComments(thread, 6);
-    await refresh();
+    await runManualSync();
 
     expect(getNotification(thread).pendingHumanRequests).toEqual([]);
   });
@@ -116,18 +121,18 @@ describe('a pending human request', () => {
     });
 
     test('is kept when the search fails', async () => {
-      await launchConnected();
+      await launchConnectedApp();
       github.traffic.addFault(isSearchRequest, 500);
 
       addBotComments(thread);
-      await refresh();
+      await runManualSync();
 
       expect(getNotification(thread).lane).toBe('humans');
     });
 
     test('is found by the poll after a failed search', async () => {
       github.traffic.addFault(isSearchRequest, 500, 1);
-      await launchConnected();
+      await launchConnectedApp();
 
       await waitForPoll();
 
@@ -139,7 +144,7 @@ describe('a pending human request', () => {
     github.options.teamReviewer = 'error';
     const thread = addBotComments(github.addThread().requestReview(tomas, 'viewerTeam'));
 
-    await launchConnected();
+    await launchConnectedApp();
 
     expect(getNotification(thread).lane).toBe('humans');
   });
@@ -151,12 +156,12 @@ describe('a pending human request', () => {
     ['the thread is marked done', thread => thread.markDone()],
   ])('ends when %s', async (_name, endRequest) => {
     const thread = github.addThread().requestReview(tomas);
-    await launchConnected();
+    await launchConnectedApp();
     endRequest(thread);
-    await refresh();
+    await runManualSync();
 
     addBotComments(thread);
-    await refresh();
+    await runManualSync();
 
     expect(getNotification(thread).lane).toBe('bots');
   });
@@ -169,7 +174,7 @@ describe('a pending human request', () => {
     async (_name, lane, createRequest) => {
       const thread = addBotComments(createRequest().markRead());
 
-      await launchConnected();
+      await launchConnectedApp();
 
       expect(getNotification(thread).lane).toBe(lane);
     },

@@ -7,12 +7,12 @@ import { clock, github, HOUR } from '../../support/environment';
 import {
   advanceClock,
   getNotification,
-  launchConnected,
-  refresh,
-  toggle,
+  launchConnectedApp,
+  runManualSync,
   store,
+  toggleThread,
 } from '../../support/headlessApp';
-import { addRule, getLocation, getSkipReason } from '../../support/headlessRules';
+import { addRule, getLaneAndFilter, getSkipReason } from '../../support/headlessRules';
 import { PATCH_UPDATE, SECURITY_UPDATE, SNYK_FIX } from '../../support/ruleFixtures';
 
 const { tomas } = users;
@@ -39,11 +39,11 @@ test.each([
     .addThread({ title: '[Low] Bump ky from 1.0 to 1.1', state: 'draft', checks: 'FAILURE' })
     .requestReview(bots.actions)
     .addComment(bots.vercel);
-  await launchConnected();
+  await launchConnectedApp();
 
   await addRule(expression, 'mute');
 
-  expect(getLocation(thread)).toBe('bots/muted');
+  expect(getLaneAndFilter(thread)).toBe('bots/muted');
 });
 
 describe.each(['archive', 'collapse', 'mute'])('a rule with the action %s', action => {
@@ -58,12 +58,12 @@ describe.each(['archive', 'collapse', 'mute'])('a rule with the action %s', acti
     ['unknownActivity', () => addBotComments(github.addThread(), 101)],
   ])('is skipped with the reason %s', async (expectedReason, addThread) => {
     const thread = addThread();
-    await launchConnected();
+    await launchConnectedApp();
 
     const ruleId = await addRule(MATCH_ALL, action);
 
     expect(getSkipReason(thread, ruleId)).toBe(expectedReason);
-    expect(getLocation(thread)).toMatch(/active$/);
+    expect(getLaneAndFilter(thread)).toMatch(/active$/);
   });
 });
 
@@ -77,7 +77,7 @@ test.each([
   ['a workflow run, which has no actor', () => github.addThread({ type: 'CheckSuite' })],
 ])('archives %s', async (_name, addThread) => {
   const thread = addThread();
-  await launchConnected();
+  await launchConnectedApp();
 
   await addRule(MATCH_ALL, 'archive');
 
@@ -88,28 +88,28 @@ describe('a security item', () => {
   test.each([
     ['security and bump == patch', 'bots/archived'],
     ['title contains "security" or bump == patch', 'bots/active'],
-  ])('is listed by an archive rule `%s` under %s', async (expression, expectedLocation) => {
+  ])('is listed by an archive rule `%s` under %s', async (expression, expectedLaneAndFilter) => {
     const thread = addDependabotUpdate(github, SECURITY_UPDATE);
-    await launchConnected();
+    await launchConnectedApp();
 
     await addRule(expression, 'archive');
 
-    expect(getLocation(thread)).toBe(expectedLocation);
+    expect(getLaneAndFilter(thread)).toBe(expectedLaneAndFilter);
   });
 
-  test("stays one after the scanner's comment leaves the fetched window", async () => {
+  test("keeps security=true after the scanner's comment leaves the fetched window", async () => {
     const thread = addBotComments(github.addThread().addComment(bots.gitguardian), 6);
-    await launchConnected();
+    await launchConnectedApp();
     addBotComments(thread, 6);
 
-    await refresh();
+    await runManualSync();
 
     expect(getNotification(thread).security).toBe(true);
   });
 
   test('is recognized as soon as its author is added to the bot list', async () => {
     const thread = github.addThread({ title: 'Fix CVE-2031-40117', author: createUser('patcher') });
-    await launchConnected();
+    await launchConnectedApp();
     expect(getNotification(thread).security).toBe(false);
 
     await store.dispatch(addLogins('bot', ['patcher']));
@@ -121,29 +121,29 @@ describe('a security item', () => {
 describe('order', () => {
   test('applies only the first matching rule of an action', async () => {
     const thread = github.addThread();
-    await launchConnected();
+    await launchConnectedApp();
     await addRule(MATCH_ALL, 'setLane', 'ai');
 
     const ruleId = await addRule(MATCH_ALL, 'setLane', 'bots');
 
-    expect(getLocation(thread)).toBe('ai/active');
+    expect(getLaneAndFilter(thread)).toBe('ai/active');
     expect(getSkipReason(thread, ruleId)).toBe('earlierRule');
   });
 
   test('applies a rule that moves above the first', async () => {
     const thread = github.addThread();
-    await launchConnected();
+    await launchConnectedApp();
     await addRule(MATCH_ALL, 'setLane', 'ai');
     await addRule(MATCH_ALL, 'setLane', 'bots');
 
     await store.dispatch(moveRule(4, 0));
 
-    expect(getLocation(thread)).toBe('bots/active');
+    expect(getLaneAndFilter(thread)).toBe('bots/active');
   });
 
   test('combines different actions and names the rule that hides the item', async () => {
     const thread = github.addThread();
-    await launchConnected();
+    await launchConnectedApp();
     await addRule(MATCH_ALL, 'setLane', 'ai');
 
     const ruleId = await addRule(MATCH_ALL, 'archive');
@@ -155,48 +155,48 @@ describe('order', () => {
 describe('a manual toggle', () => {
   test('keeps an unarchived item in Active after the next sync', async () => {
     const thread = addDependabotUpdate(github, PATCH_UPDATE);
-    await launchConnected();
-    await toggle(thread, 'unarchive');
+    await launchConnectedApp();
+    await toggleThread(thread, 'unarchive');
     thread.pushCommit(bots.dependabot);
 
-    await refresh();
+    await runManualSync();
 
-    expect(getLocation(thread)).toBe('bots/active');
+    expect(getLaneAndFilter(thread)).toBe('bots/active');
   });
 
   test('unmutes an item that a rule muted', async () => {
     const thread = github.addThread();
-    await launchConnected();
+    await launchConnectedApp();
     await addRule(MATCH_ALL, 'mute');
 
-    await toggle(thread, 'unmute');
+    await toggleThread(thread, 'unmute');
 
-    expect(getLocation(thread)).toBe('humans/active');
+    expect(getLaneAndFilter(thread)).toBe('humans/active');
   });
 
   test('returns a snoozed item to Active although a rule matches it', async () => {
     const thread = addDependabotUpdate(github, PATCH_UPDATE);
-    await launchConnected();
-    await toggle(thread, 'snooze', { until: clock.getTime() + HOUR });
+    await launchConnectedApp();
+    await toggleThread(thread, 'snooze', { until: clock.getTime() + HOUR });
 
     await advanceClock(2 * HOUR);
 
-    expect(getLocation(thread)).toBe('bots/active');
+    expect(getLaneAndFilter(thread)).toBe('bots/active');
   });
 
   test('archives an alert', async () => {
     const thread = github.addThread(SNYK_FIX);
-    await launchConnected();
+    await launchConnectedApp();
 
-    await toggle(thread, 'archive');
+    await toggleThread(thread, 'archive');
 
-    expect(getLocation(thread)).toBe('bots/archived');
+    expect(getLaneAndFilter(thread)).toBe('bots/archived');
   });
 });
 
 test('matches nothing with a rule that does not parse', async () => {
   const thread = github.addThread();
-  await launchConnected();
+  await launchConnectedApp();
 
   await addRule('not sender ==', 'archive');
 
