@@ -23,6 +23,7 @@ const EXTENDED_BATCH_SIZE = 25;
  */
 export class ThreadEnricher {
   private readonly incompleteResults: SubjectResult[] = [];
+  private readonly unresolvedReleases: Thread[] = [];
   /** Resolves with null when the search failed. */
   private reviewRequestUrls: Promise<Set<string> | null> | undefined;
 
@@ -31,7 +32,7 @@ export class ThreadEnricher {
     private readonly saveResults: (results: SubjectResult[]) => Promise<void>,
   ) {}
 
-  /** Keeps the threads with more unread posts than one query fetches for `enrichLongConversations`. */
+  /** Keeps the threads that need a second request for `enrichDeferredThreads`. */
   async enrichThreads(threads: Thread[]): Promise<void> {
     const [graphqlThreads, restThreads] = partition(threads, canQuerySubject);
     await waitForAll([
@@ -40,38 +41,39 @@ export class ThreadEnricher {
     ]);
   }
 
-  async enrichLongConversations(): Promise<void> {
-    await waitForAll(
-      chunk(this.incompleteResults, EXTENDED_BATCH_SIZE).map(async batch => {
-        const results = await this.fetchBatch(
-          batch.map(result => result.thread),
-          EXTENDED_WINDOW,
-        );
-        // If the larger query fails, the first snapshot still names an actor until the retry.
-        await this.saveResults(
-          results.map((result, index) => ({
-            ...result,
-            snapshot: result.snapshot ?? batch[index]?.snapshot ?? null,
-          })),
-        );
-      }),
+  /** Runs after all batches, so that these requests delay none and long conversations share a query. */
+  async enrichDeferredThreads(): Promise<void> {
+    await waitForAll([
+      ...chunk(this.incompleteResults, EXTENDED_BATCH_SIZE).map(batch => this.extendResults(batch)),
+      this.enrichThroughRest(this.unresolvedReleases),
+    ]);
+  }
+
+  private async extendResults(incompleteResults: SubjectResult[]): Promise<void> {
+    const threads = incompleteResults.map(result => result.thread);
+    const results = await this.fetchBatch(threads, EXTENDED_WINDOW);
+    // If the larger query fails, the first snapshot still names an actor until the retry.
+    await this.saveResults(
+      results.map((result, index) => ({
+        ...result,
+        snapshot: result.snapshot ?? incompleteResults[index]?.snapshot ?? null,
+      })),
     );
   }
 
   private async enrichBatch(threads: Thread[]): Promise<void> {
     const finalResults: SubjectResult[] = [];
-    const unresolvedReleases: Thread[] = [];
     for (const result of await this.fetchBatch(threads, STANDARD_WINDOW)) {
       const { thread, status, snapshot } = result;
       if (snapshot && isMissingNewPosts(thread, snapshot)) {
         this.incompleteResults.push(result);
       } else if (!snapshot && status === 'complete') {
-        unresolvedReleases.push(thread);
+        this.unresolvedReleases.push(thread);
       } else {
         finalResults.push(result);
       }
     }
-    await waitForAll([this.saveResults(finalResults), this.enrichThroughRest(unresolvedReleases)]);
+    await this.saveResults(finalResults);
   }
 
   private async enrichThroughRest(threads: Thread[]): Promise<void> {

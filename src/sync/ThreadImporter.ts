@@ -47,7 +47,7 @@ export class ThreadImporter {
     await this.enricher.enrichThreads(
       retriedThreads.filter(thread => !this.listedThreads.has(thread.id) && !thread.doneRemotely),
     );
-    await this.enricher.enrichLongConversations();
+    await this.enricher.enrichDeferredThreads();
     return (
       this.enrichmentErrors.find(error => error instanceof RateLimitError) ??
       this.enrichmentErrors[0]
