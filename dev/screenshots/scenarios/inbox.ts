@@ -76,3 +76,13 @@ export const captureToggles: Scenario = async ({ page, github, captureState }) =
   await selectFilter(page, 'Muted');
   await captureState('inbox-muted-empty');
 };
+
+export const captureRenderError: Scenario = async ({ page, captureState }) => {
+  await connectAccount(page);
+  await waitForFirstSync(page);
+  // The list needs this method to find the start of the day.
+  await page.evaluate('Date.prototype.setHours = undefined');
+  await selectLane(page, 'AI');
+  await page.getByText('Something went wrong').waitFor();
+  await captureState('render-error');
+};
