@@ -70,7 +70,7 @@ export const capturePersonalToken: Scenario = async ({ page, github, captureStat
   github.hasPartialSsoResults = true;
   await input.fill(github.authorization.issuePersonalToken());
   await getButton(page, 'Connect').click();
-  await page.getByRole('tab', { name: /^Humans, [1-9]/ }).waitFor();
+  await page.getByText('Some organizations need single sign-on').waitFor();
   await captureState('sso-banner');
 };
 
