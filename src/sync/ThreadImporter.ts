@@ -45,7 +45,7 @@ export class ThreadImporter {
       this.retriedStatuses,
     );
     await this.enricher.enrichThreads(
-      retriedThreads.filter(thread => !this.listedThreads.has(thread.id) && !thread.doneRemotely),
+      retriedThreads.filter(thread => !this.listedThreads.has(thread.id)),
     );
     await this.enricher.enrichDeferredThreads();
     return (

@@ -34,7 +34,16 @@ export async function saveFetchedThreads(
       fetchedAt: context.clock.getTime(),
       enrichmentStatus: enrichment.status,
     };
-    return hasNewHumanRequest(stored, enriched, actorLists) ? endMuteAndSnooze(enriched) : enriched;
+    if (!hasNewHumanRequest(stored, enriched, actorLists)) {
+      return enriched;
+    }
+    // While the enrichment failed, the row showed an earlier actor, so an archive did not cover this request.
+    const wasRowOutdated = stored.enrichmentStatus === 'failed' && stored.details !== null;
+    const endsArchive = wasRowOutdated && enriched.manualArchived;
+    return {
+      ...endMuteAndSnooze(enriched),
+      ...(endsArchive && { manualArchived: null, manualRead: false }),
+    };
   }
 
   await updateThreads(

@@ -1,5 +1,9 @@
 import { bots, users } from '../../dev/github/accounts';
-import { LIST_REQUEST, MUTATION_REQUEST } from '../../dev/github/requestMatchers';
+import {
+  isEnrichmentRequest,
+  LIST_REQUEST,
+  MUTATION_REQUEST,
+} from '../../dev/github/requestMatchers';
 import { clock, device, environment, github, HOUR, MINUTE } from '../support/environment';
 import {
   advanceClock,
@@ -202,3 +206,26 @@ test('the next poll adopts a read on the web when the listing at launch failed',
 
   expect(getNotification(thread).read).toBe(true);
 });
+
+test.each([
+  ['the next poll', () => undefined],
+  ['a bot comment', () => thread.addComment(bots.vercel)],
+])(
+  'restores a mention that was archived while its enrichment failed, after %s',
+  async (_name, addActivity) => {
+    thread.addComment(users.tomas, '@sam-dev we need you');
+    github.traffic.addFault(isEnrichmentRequest, 500, 1);
+    await waitForPoll();
+    await toggleThread(thread, 'archive');
+    await advanceSeconds(5);
+
+    addActivity();
+    await waitForPoll();
+
+    expect(getNotification(thread)).toMatchObject({
+      archived: false,
+      read: false,
+      actorLogin: 'tomas-k',
+    });
+  },
+);

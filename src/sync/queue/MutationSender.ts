@@ -107,7 +107,7 @@ export class MutationSender {
 
   private async attemptMutation(mutation: Mutation): Promise<number> {
     const { clock, database, github } = this.context;
-    const isDismissal = mutation.kind === 'read' || mutation.kind === 'archive';
+    const isDismissal = mutation.kind !== 'unmute';
     try {
       // GitHub has no conditional write, so a dismissal would also cover activity since the last sync.
       if (isDismissal && (await saveUnseenActivity(this.context, mutation.threadId))) {

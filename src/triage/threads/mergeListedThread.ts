@@ -39,12 +39,14 @@ export function mergeListedThread(stored: Thread, listed: ListedThread): Thread 
   if (!hasNewActivity(stored, listed)) {
     return merged;
   }
+  // After a failed enrichment, the row did not show the requests in its latest activity.
+  const shownUntil = stored.details?.completeUntil ?? stored.updatedAt;
   return {
     ...merged,
     manualRead: null,
     manualArchived: stored.manualArchived === false ? false : null,
     ignoresRemoteDone: false,
     wasSnoozed: stored.snoozedUntil !== null || (stored.wasSnoozed && !isRead(stored)),
-    dismissedUntil: isArchivedByUser(stored) ? stored.updatedAt : stored.dismissedUntil,
+    dismissedUntil: isArchivedByUser(stored) ? shownUntil : stored.dismissedUntil,
   };
 }
