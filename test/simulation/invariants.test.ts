@@ -107,7 +107,8 @@ function findLostActions({ notification, server, model }) {
     const isSatisfied = {
       read: !server.unread || model.lastActivityAt > seenAt,
       unread: !notification.read || hasLaterChange,
-      archive: server.done || model.lastActivityAt > seenAt,
+      archive:
+        server.done || model.lastActivityAt > seenAt || model.lastInterruptionAt > enrichedAt,
       unarchive: !notification.archived || hasLaterChange,
       mute: server.ignored || isInterrupted,
       unmute: !server.ignored,
@@ -133,7 +134,7 @@ function findDisagreements({ notification, server, model }, { doneFilter }) {
           done:
             isArchivedByUser(notification) ||
             notification.ignoresRemoteDone ||
-            (doneFilter === 'ignored' && model.lastWebChangeAt > 0),
+            (doneFilter === 'ignored' && (model.lastWebChangeAt > 0 || 'mute' in model.actions)),
         }
       : {
           updatedAt: notification.updatedAt === server.updatedAt,
