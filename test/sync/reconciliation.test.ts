@@ -4,6 +4,7 @@ import {
   LIST_REQUEST,
   MUTATION_REQUEST,
 } from '../../dev/github/requestMatchers';
+import { undoToastAction } from '../../src/store/toast/toastThunks';
 import { clock, device, environment, github, HOUR, MINUTE } from '../support/environment';
 import {
   advanceClock,
@@ -229,3 +230,15 @@ test.each([
     });
   },
 );
+
+test('does not mute a new mention when an earlier unmute is undone', async () => {
+  await toggleThread(thread, 'mute');
+  await toggleThread(thread, 'unmute');
+  thread.addComment(users.tomas, '@sam-dev we need you');
+  await runManualSync();
+
+  store.dispatch(undoToastAction());
+  await advanceSeconds(2);
+
+  expect(getNotification(thread).muted).toBe(false);
+});

@@ -29,13 +29,18 @@ export function createManualChanges(
   return { change: { ...target, state }, undoChange: { ...target, state: previousState } };
 }
 
-/** A read or an archive is ignored when it would dismiss activity that the user has not seen. */
+/** Ignores a read or an archive of unseen activity, and a mute of an unseen request. */
 export function applyManualChange(
   thread: Thread,
   { seenUpdatedAt, isAlertSeen, state }: ManualChange,
 ): Thread {
   const isDismissal = state.manualRead === true || state.manualArchived === true;
-  return isDismissal && hasNewActivity({ updatedAt: seenUpdatedAt }, thread)
+  const dismissesUnseenActivity =
+    isDismissal && hasNewActivity({ updatedAt: seenUpdatedAt }, thread);
+  const lastRequestAt = thread.details?.pendingRequests[0]?.createdAt ?? 0;
+  const mutesUnseenRequest =
+    state.manualMuted === true && Math.min(lastRequestAt, thread.updatedAt) > seenUpdatedAt;
+  return dismissesUnseenActivity || mutesUnseenRequest
     ? thread
     : { ...thread, ...state, isAlertRaised: thread.isAlertRaised || isAlertSeen };
 }
