@@ -76,13 +76,13 @@ export class MutationSender {
   /** Resolves with the delay before the next step, or null when only an event can resume the queue. */
   private async processFirstMutation(): Promise<number | null> {
     const { database, network } = this.context;
-    await reportReverts(this.context);
+    const syncState = await readSyncState(database);
+    await reportReverts(this.context, syncState.unreportedReverts);
     const mutation = await readFirstMutation(database);
     if (!mutation || !network.isOnline()) {
       this.needsSync = mutation !== undefined;
       return null;
     }
-    const syncState = await readSyncState(database);
     const delayMs = this.getRequiredDelayMs(mutation, syncState);
     if (delayMs > 0) {
       return delayMs;

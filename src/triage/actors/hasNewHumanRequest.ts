@@ -1,7 +1,7 @@
 import type { ActorLists } from '../../types/actor';
 import type { RequestKind, Thread } from '../../types/thread';
 import { resolveActor } from './resolveActor';
-import { hasNewActivity } from '../threads/threadState';
+import { getLastRequestTime, hasNewActivity } from '../threads/threadState';
 
 // GitHub notifies of these even on a muted thread.
 const DIRECT_REQUEST_KINDS: RequestKind[] = ['mention', 'assignment', 'directReview'];
@@ -16,7 +16,7 @@ export function hasNewHumanRequest(
   if (current.enrichmentStatus === 'inaccessible') {
     return hasNewRequestReason(previous, current);
   }
-  const knownUntil = previous.details?.pendingRequests[0]?.createdAt ?? 0;
+  const knownUntil = getLastRequestTime(previous);
   const isMutedAndRead = current.manualMuted === true && !current.unreadRemote;
   return resolveActor(current, actorLists).pendingHumanRequests.some(
     request =>

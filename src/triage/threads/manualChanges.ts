@@ -1,7 +1,7 @@
 import type { Notification } from '../../types/notification';
 import type { ManualState, Thread } from '../../types/thread';
 import type { ManualChange, Toggle } from '../../types/toggle';
-import { hasNewActivity, isArchivedByUser } from './threadState';
+import { getLastRequestTime, hasNewActivity, isArchivedByUser } from './threadState';
 
 const MANUAL_FIELDS: (keyof ManualState)[] = [
   'manualRead',
@@ -37,7 +37,7 @@ export function applyManualChange(
   const isDismissal = state.manualRead === true || state.manualArchived === true;
   const dismissesUnseenActivity =
     isDismissal && hasNewActivity({ updatedAt: seenUpdatedAt }, thread);
-  const lastRequestAt = thread.details?.pendingRequests[0]?.createdAt ?? 0;
+  const lastRequestAt = getLastRequestTime(thread);
   const mutesUnseenRequest =
     state.manualMuted === true && Math.min(lastRequestAt, thread.updatedAt) > seenUpdatedAt;
   return dismissesUnseenActivity || mutesUnseenRequest

@@ -16,3 +16,8 @@ export function hasNewActivity(
 ): boolean {
   return current.updatedAt > previous.updatedAt && current.unreadRemote;
 }
+
+/** Time of the newest pending request; 0 when there is none. */
+export function getLastRequestTime(thread: Thread): number {
+  return thread.details?.pendingRequests[0]?.createdAt ?? 0;
+}
